@@ -1,0 +1,99 @@
+import { plainDigits } from './numbers';
+
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+/** `west` is greater than `east` when the box crosses the date line. */
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+const EARTH_RADIUS_KM = 6371.0088;
+const TRUCK_SPEED_KMH = 40;
+const RADIANS = Math.PI / 180;
+
+export function distanceKm(from: Point, to: Point): number {
+  const haversine = (degrees: number) => Math.sin((degrees * RADIANS) / 2) ** 2;
+  const chord =
+    haversine(to.lat - from.lat) +
+    Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * haversine(to.lng - from.lng);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(chord)));
+}
+
+export function routeKm(stops: Point[]): number {
+  return stops.reduce((total, stop, index) => total + distanceKm(stops[index - 1] ?? stop, stop), 0);
+}
+
+export function drivingMinutes(km: number): number {
+  return Math.round((km / TRUCK_SPEED_KMH) * 60);
+}
+
+/** A point to about 1 km: all that a trucker learns of a site before winning the job. */
+export function roughly(point: Point): Point {
+  return { lat: Math.round(point.lat * 100) / 100, lng: Math.round(point.lng * 100) / 100 };
+}
+
+export interface ServiceArea {
+  base_lat: number;
+  base_lng: number;
+  radius_km: number;
+}
+
+export const baseOf = (area: ServiceArea): Point => ({ lat: area.base_lat, lng: area.base_lng });
+
+export const siteOf = (order: { site_lat: number; site_lng: number }): Point => ({
+  lat: order.site_lat,
+  lng: order.site_lng,
+});
+
+export function serves(area: ServiceArea, site: Point): boolean {
+  return distanceKm(baseOf(area), site) <= area.radius_km;
+}
+
+export const wrapLongitude = (lng: number): number => ((((lng + 180) % 360) + 360) % 360) - 180;
+
+/** A box that holds every point within `km` of the centre. */
+export function boundsAround(centre: Point, km: number): Bounds {
+  // A metre more, so that rounding can't drop a point on the circle itself.
+  const reach = (km + 0.001) / EARTH_RADIUS_KM;
+  const south = centre.lat - reach / RADIANS;
+  const north = centre.lat + reach / RADIANS;
+  if (south <= -90 || north >= 90) {
+    return { south: Math.max(south, -90), north: Math.min(north, 90), west: -180, east: 180 };
+  }
+  const halfWidth = Math.asin(Math.sin(reach) / Math.cos(centre.lat * RADIANS)) / RADIANS;
+  return {
+    south,
+    north,
+    west: wrapLongitude(centre.lng - halfWidth),
+    east: wrapLongitude(centre.lng + halfWidth),
+  };
+}
+
+const DEGREES = String.raw`([+-]?\d+(?:[.,]\d+)?)\s*°?(?:\s*(\d+(?:\.\d+)?)\s*['′])?(?:\s*(\d+(?:\.\d+)?)\s*(?:"|′′|''))?`;
+const PAIR = new RegExp(
+  String.raw`^\(?\s*${DEGREES}\s*([NS])?(?:\s*[,;/]\s*|\s+)${DEGREES}\s*([EW])?\s*\)?$`,
+  'i',
+);
+const IN_MAP_LINK = /(?:@|geo:|[?&](?:q|ll|query)=)(-?\d+\.\d+)(?:,|%2C)\s*(-?\d+\.\d+)/i;
+
+function toDegrees([degrees = '', minutes = '0', seconds = '0', side = '']: (string | undefined)[]): number {
+  const size = Math.abs(Number(degrees.replace(',', '.'))) + Number(minutes) / 60 + Number(seconds) / 3600;
+  return degrees.startsWith('-') || /[SW]/i.test(side) ? -size : size;
+}
+
+/** Reads "51.5, -0.12", "51,5 -0,12", 51°30'N 0°7'W or a map link; null for anything else. */
+export function parseCoordinates(typed: string): Point | null {
+  const text = plainDigits(typed).replace(/’/g, "'").replace(/”/g, '"');
+  // "51,5" is more likely half of a pair than a whole one.
+  if (text.length > 500 || /^[+-]?\d+,\d+$/.test(text)) return null;
+  const parts = PAIR.exec(IN_MAP_LINK.exec(text)?.slice(1).join(' ') ?? text);
+  if (!parts) return null;
+  const point = { lat: toDegrees(parts.slice(1, 5)), lng: toDegrees(parts.slice(5, 9)) };
+  return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
+}

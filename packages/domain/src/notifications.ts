@@ -1,0 +1,50 @@
+/** The toggles in Settings. A muted topic is still listed, but shows no banner. */
+export const NOTIFICATION_TOPICS = [
+  'jobs',
+  'bids',
+  'payments',
+  'status',
+  'messages',
+  'reviews',
+  'account',
+] as const;
+export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
+
+export const TOPIC_OF_KIND = {
+  job_new: 'jobs',
+  bid_new: 'bids',
+  bid_changed: 'bids',
+  bid_reminder: 'bids',
+  bid_accepted: 'bids',
+  bid_lost: 'bids',
+  bid_again: 'bids',
+  payment_succeeded: 'payments',
+  payment_failed: 'payments',
+  payment_late: 'payments',
+  payment_lapsed: 'payments',
+  refund_issued: 'payments',
+  order_bid_accepted: 'status',
+  order_confirmed: 'status',
+  order_loading: 'status',
+  order_in_transit: 'status',
+  order_arrived: 'status',
+  order_delivered: 'status',
+  order_completed: 'status',
+  order_expired: 'status',
+  order_cancelled: 'status',
+  order_reopened: 'status',
+  order_date_moved: 'status',
+  job_unpaid: 'status',
+  dispute_opened: 'status',
+  dispute_closed: 'status',
+  message_new: 'messages',
+  review_received: 'reviews',
+  trucker_applied: 'account',
+  trucker_approved: 'account',
+  trucker_rejected: 'account',
+  deletion_requested: 'account',
+  deletion_unblocked: 'account',
+  deletion_due_soon: 'account',
+} as const satisfies Record<string, NotificationTopic>;
+
+export type NotificationKind = keyof typeof TOPIC_OF_KIND;

@@ -1,0 +1,5 @@
+/** Why something can't be done: a stable code, and a sentence for the user. */
+export interface Problem {
+  reason: string;
+  message: string;
+}
