@@ -1,0 +1,22 @@
+import { View } from '@tamagui/core';
+
+import { Caption } from '../text/Text';
+
+const MOST_SHOWN = 99;
+
+export function Badge({ count }: { count: number }) {
+  if (count === 0) return null;
+  return (
+    <View
+      minWidth={18}
+      paddingHorizontal={5}
+      paddingVertical={1}
+      borderRadius="$pill"
+      backgroundColor="$accent"
+    >
+      <Caption bold color="$ink" textAlign="center">
+        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+      </Caption>
+    </View>
+  );
+}

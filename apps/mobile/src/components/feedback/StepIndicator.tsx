@@ -1,0 +1,46 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
+
+import { Icon } from '../icon/Icon';
+import { Caption } from '../text/Text';
+
+interface StepIndicatorProps {
+  steps: readonly string[];
+  /** Counted from 0. */
+  current: number;
+}
+
+export function StepIndicator({ steps, current }: StepIndicatorProps) {
+  const lineInto = (step: number) => {
+    if (step === 0 || step === steps.length) return 'transparent';
+    return step <= current ? '$brand' : '$line';
+  };
+
+  return (
+    <XStack role="img" aria-label={`Step ${current + 1} of ${steps.length}: ${steps[current]}`}>
+      {steps.map((name, step) => (
+        <YStack key={name} flex={1} gap="$xs">
+          <XStack alignItems="center">
+            <View flex={1} height={2} backgroundColor={lineInto(step)} />
+            <View
+              width={22}
+              height={22}
+              alignItems="center"
+              justifyContent="center"
+              borderRadius="$pill"
+              borderWidth={step === current ? 6 : 2}
+              borderColor={step <= current ? '$brand' : '$outline'}
+              backgroundColor={step < current ? '$brand' : '$card'}
+            >
+              {step < current && <Icon name="checkmark" size={14} />}
+            </View>
+            <View flex={1} height={2} backgroundColor={lineInto(step + 1)} />
+          </XStack>
+          <Caption bold={step === current} color={step === current ? '$ink' : '$muted'} textAlign="center">
+            {name}
+          </Caption>
+        </YStack>
+      ))}
+    </XStack>
+  );
+}

@@ -1,0 +1,44 @@
+import { View } from '@tamagui/core';
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../button/IconButton';
+import { Heading, Muted, Title } from '../text/Text';
+import { Column } from './Column';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shows the back chevron. An address is where it leads when there is no history, as after a reload. */
+  back?: Href | (() => void);
+  right?: ReactNode;
+  /** Stays under the title while the content scrolls: a search field, tabs. */
+  toolbar?: ReactNode;
+}
+
+function goBack(back: Href | (() => void)) {
+  if (typeof back === 'function') back();
+  else if (router.canGoBack()) router.back();
+  else router.replace(back);
+}
+
+export function ScreenHeader({ title, subtitle, back, right, toolbar }: ScreenHeaderProps) {
+  const Name = back ? Heading : Title;
+  return (
+    <View backgroundColor="$card" borderBottomWidth={1} borderColor="$line">
+      <Column flexDirection="row" alignItems="center" gap="$xs" minHeight={56} paddingVertical="$xs">
+        {back && (
+          <IconButton icon="chevron-back" label="Back" marginLeft={-12} onPress={() => goBack(back)} />
+        )}
+        <View flex={1}>
+          <Name aria-level={1} numberOfLines={2}>
+            {title}
+          </Name>
+          {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
+        </View>
+        {right}
+      </Column>
+      {toolbar && <Column gap="$xs">{toolbar}</Column>}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+// Browsers need no polyfills; this twin keeps expo-crypto out of the web bundle.
+export {};
