@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import colors from './src/styles/colors.json';
+
 const APP_ID = 'app.brickbid';
 const LOCATION_PURPOSE = 'BrickBid shows your client where the truck is, from Depart until Delivered.';
 
@@ -15,7 +17,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png' },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.brand },
     // The device caches orders and addresses, which must not outlive a deletion in a cloud backup.
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],

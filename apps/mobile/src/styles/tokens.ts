@@ -1,29 +1,7 @@
-export const colors = {
-  brand: '#04BF7B',
-  brandPressed: '#049A63',
-  brandText: '#037A4F',
-  brandSoft: '#E3F7EF',
-  accent: '#FFA500',
-  accentPressed: '#E08F00',
-  accentText: '#855000',
-  accentSoft: '#FFF2D9',
-  danger: '#C62828',
-  dangerPressed: '#9E1F1F',
-  dangerSoft: '#FCEBEB',
-  infoText: '#33445C',
-  infoSoft: '#E4EAF3',
-  ink: '#111111',
-  inkPressed: '#3A3A3A',
-  muted: '#666666',
-  page: '#F0F2F6',
-  card: '#FFFFFF',
-  pressed: '#E8EBF0',
-  line: '#E1E4EA',
-  /** The edge of a control: 3:1 on both card and page. */
-  outline: '#838995',
-  scrim: 'rgba(17, 17, 17, 0.5)',
-  shadow: 'rgba(17, 17, 17, 0.2)',
-};
+// JSON, so that the app's build configuration can read the colours too.
+import colors from './colors.json';
+
+export { colors };
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 

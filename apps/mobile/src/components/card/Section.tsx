@@ -19,7 +19,7 @@ export function Section({ title, right, rows, plain, children }: SectionProps) {
   return (
     <YStack gap="$sm">
       <XStack alignItems="center" justifyContent="space-between" gap="$sm" paddingHorizontal="$xs">
-        <Muted role="heading" aria-level={2}>
+        <Muted render="h2" role="heading">
           {title}
         </Muted>
         {right}

@@ -31,7 +31,7 @@ export function ScreenHeader({ title, subtitle, back, right, toolbar }: ScreenHe
           <IconButton icon="chevron-back" label="Back" marginLeft={-12} onPress={() => goBack(back)} />
         )}
         <View flex={1}>
-          <Name aria-level={1} numberOfLines={2}>
+          <Name render="h1" numberOfLines={2}>
             {title}
           </Name>
           {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}

@@ -19,7 +19,7 @@ export const Caption = styled(Body, { fontSize: '$caption', lineHeight: '$captio
 
 export const Title = styled(Body, {
   role: 'heading',
-  'aria-level': 1,
+  render: 'h1',
   fontSize: '$title',
   lineHeight: '$title',
   fontWeight: '700',
@@ -27,7 +27,7 @@ export const Title = styled(Body, {
 });
 
 export const Heading = styled(Title, {
-  'aria-level': 2,
+  render: 'h2',
   fontSize: '$heading',
   lineHeight: '$heading',
   letterSpacing: -0.2,
