@@ -5,7 +5,8 @@ export { colors };
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
-export const radius = { small: 6, control: 9, card: 12, sheet: 20, pill: 999 };
+// No other token may share a colour's name: Tamagui looks among the colours first.
+export const radius = { small: 6, control: 9, panel: 12, sheet: 20, pill: 999 };
 
 export const size = { target: 44, control: 48, thumbnail: 60, dialog: 440, column: 680, wide: 1080 };
 

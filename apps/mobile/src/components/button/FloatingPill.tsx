@@ -31,7 +31,7 @@ export function FloatingPill({ label, count, icon, ...action }: FloatingPillProp
       {...action}
     >
       {icon && <Icon name={icon} />}
-      <Body bold>{label} </Body>
+      <Body bold>{label}</Body>
       {count !== undefined && (
         <View
           minWidth={24}

@@ -2,7 +2,7 @@ import { styled, View } from '@tamagui/core';
 
 export const Card = styled(View, {
   backgroundColor: '$card',
-  borderRadius: '$card',
+  borderRadius: '$panel',
   padding: '$lg',
   gap: '$md',
   variants: {

@@ -9,6 +9,7 @@ export function Badge({ count }: { count: number }) {
   return (
     <View
       minWidth={18}
+      justifyContent="center"
       paddingHorizontal={5}
       paddingVertical={1}
       borderRadius="$pill"

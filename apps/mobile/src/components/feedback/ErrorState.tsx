@@ -12,7 +12,7 @@ interface ErrorStateProps {
 const OFFLINE = {
   icon: 'cloud-offline-outline',
   title: "You're offline",
-  message: 'This will load when you have a connection again.',
+  message: 'Check your connection, then try again.',
 } as const;
 
 export function ErrorState({ message, offline, onRetry }: ErrorStateProps) {

@@ -33,7 +33,7 @@ export function Notice({ children, tone = 'info', title, icon = ICONS[tone], act
       role={urgent ? 'alert' : 'status'}
       gap="$sm"
       padding="$md"
-      borderRadius="$card"
+      borderRadius="$panel"
       backgroundColor={`$${tint}`}
     >
       <Icon name={icon} color={text} />

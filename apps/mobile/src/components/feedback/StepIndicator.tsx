@@ -13,7 +13,7 @@ interface StepIndicatorProps {
 export function StepIndicator({ steps, current }: StepIndicatorProps) {
   const lineInto = (step: number) => {
     if (step === 0 || step === steps.length) return 'transparent';
-    return step <= current ? '$brand' : '$line';
+    return step <= current ? '$brand' : '$outline';
   };
 
   return (

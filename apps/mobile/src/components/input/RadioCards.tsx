@@ -29,7 +29,7 @@ export function RadioCards<Value>({
               alignItems="center"
               gap="$md"
               padding="$lg"
-              borderRadius="$card"
+              borderRadius="$panel"
               borderWidth={1}
               borderColor={chosen ? '$brandText' : '$line'}
               backgroundColor={chosen ? '$brandSoft' : '$card'}

@@ -4,7 +4,7 @@ import { OptionGroup, type ChoiceProps } from './OptionGroup';
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <OptionGroup label={label} padding="$xxs" borderRadius="$card" backgroundColor="$pressed">
+    <OptionGroup label={label} padding="$xxs" borderRadius="$panel" backgroundColor="$pressed">
       {options.map((option) => {
         const chosen = option.value === value;
         return (

@@ -25,7 +25,7 @@ export function SwitchRow({ label, description, checked, onChange, disabled, pad
       alignItems="center"
       gap="$md"
       minHeight="$target"
-      borderRadius="$card"
+      borderRadius="$panel"
       disabled={disabled}
       onPress={() => onChange(!checked)}
       {...(padded && { paddingHorizontal: '$lg', paddingVertical: '$md', outlineOffset: -2 })}

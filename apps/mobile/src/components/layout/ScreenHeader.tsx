@@ -26,7 +26,7 @@ export function ScreenHeader({ title, subtitle, back, right, toolbar }: ScreenHe
   const Name = back ? Heading : Title;
   return (
     <View backgroundColor="$card" borderBottomWidth={1} borderColor="$line">
-      <Column flexDirection="row" alignItems="center" gap="$xs" minHeight={56} paddingVertical="$xs">
+      <Column flexDirection="row" alignItems="center" gap="$xs" minHeight={60} paddingVertical="$sm">
         {back && (
           <IconButton icon="chevron-back" label="Back" marginLeft={-12} onPress={() => goBack(back)} />
         )}

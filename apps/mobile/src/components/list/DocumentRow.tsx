@@ -14,7 +14,7 @@ interface DocumentRowProps extends Action {
 
 export function DocumentRow({ icon = 'document-text-outline', loading, onPress, ...row }: DocumentRowProps) {
   return (
-    <View borderWidth={1} borderColor="$line" borderRadius="$card">
+    <View borderWidth={1} borderColor="$line" borderRadius="$panel">
       <ListRow
         {...row}
         icon={icon}

@@ -2,6 +2,8 @@ import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { scalable } from '@/styles/fonts';
+
 import { Tappable, type Action } from '../button/Tappable';
 import { Icon, type IconName } from '../icon/Icon';
 import { Body, Muted } from '../text/Text';
@@ -26,9 +28,13 @@ const LAYOUT = {
   alignItems: 'center',
   gap: '$md',
   minHeight: 56,
-  paddingHorizontal: '$lg',
+  paddingLeft: '$lg',
   paddingVertical: '$md',
+  $narrow: { gap: '$sm', paddingLeft: '$md' },
 } as const;
+
+/** Room for a long word of the title. With less, the trailing part drops under it. */
+const TITLE_ROOM = { regular: scalable(88), bold: scalable(112) };
 
 export function ListRow({ href, onPress, control, ...content }: ListRowProps) {
   const layout = { ...LAYOUT, paddingRight: control ? '$xs' : '$lg' } as const;
@@ -36,7 +42,7 @@ export function ListRow({ href, onPress, control, ...content }: ListRowProps) {
     <XStack
       alignItems="center"
       backgroundColor="$card"
-      borderRadius="$card"
+      borderRadius="$panel"
       paddingRight={control ? '$sm' : 0}
     >
       {href || onPress ? (
@@ -44,7 +50,7 @@ export function ListRow({ href, onPress, control, ...content }: ListRowProps) {
           {...layout}
           href={href}
           onPress={onPress}
-          borderRadius="$card"
+          borderRadius="$panel"
           outlineOffset={-2}
           pressStyle={{ backgroundColor: '$pressed' }}
         >
@@ -76,16 +82,20 @@ function RowContent({
     <>
       {icon && <Icon name={icon} size={22} color={danger ? 'danger' : 'brandText'} />}
       {leading}
-      {/* The trailing part drops under the title when it would squeeze it. */}
       <XStack
         flex={1}
         flexWrap="wrap"
         alignItems="center"
         justifyContent="flex-end"
-        columnGap="$md"
+        columnGap="$sm"
         rowGap="$xs"
       >
-        <YStack flexGrow={1} flexBasis="50%" gap="$xxs">
+        <YStack
+          flexGrow={1}
+          flexShrink={1}
+          flexBasis={bold ? TITLE_ROOM.bold : TITLE_ROOM.regular}
+          gap="$xxs"
+        >
           <Body bold={bold} color={danger ? '$danger' : dimmed ? '$muted' : '$ink'}>
             {title}
           </Body>
