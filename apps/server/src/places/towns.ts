@@ -5,7 +5,7 @@ import { inArea, namesStartingWith, type NameMatch } from './town-names';
 
 const NEAREST_WITHIN_KM = 50;
 const KM_PER_DEGREE = 111.2;
-const SUGGESTIONS = 8;
+const SUGGESTIONS = 5;
 
 function firstNorthOf(towns: Gazetteer, lat: number): number {
   let low = 0;
