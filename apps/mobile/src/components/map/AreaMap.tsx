@@ -24,7 +24,7 @@ export function AreaMap({ height = 240, ...canvas }: AreaMapProps) {
       backgroundColor="$mapLand"
       borderColor="$line"
       borderWidth={1}
-      borderRadius="$card"
+      borderRadius="$panel"
     >
       <MapCanvas {...canvas} extent={extentOf(canvas, yard)} />
     </View>

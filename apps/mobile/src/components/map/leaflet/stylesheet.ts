@@ -18,7 +18,7 @@ const LAYOUT = `
 .leaflet-right { right: 0; max-width: calc(100% - 80px); }`;
 
 const LOOK = `
-.leaflet-container { font: 500 ${fontSize.caption}px/16px ${fontFamily}; color: ${colors.inkPressed}; border-radius: ${radius.card - 1}px; }
+.leaflet-container { font: 500 ${fontSize.caption}px/16px ${fontFamily}; color: ${colors.inkPressed}; border-radius: ${radius.panel - 1}px; }
 .leaflet-container:focus-visible::after { content: ''; position: absolute; inset: 0; z-index: 3; border: 2px solid ${colors.ink}; border-radius: inherit; pointer-events: none; }
 .leaflet-container[data-picks='true'] { cursor: crosshair; }
 .leaflet-container[data-picks='true']:focus-visible::before { content: '+'; position: absolute; inset: 0; z-index: 3; display: grid; place-items: center; font-size: 32px; pointer-events: none; }
