@@ -2,12 +2,13 @@ import { styled, View } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
 
 import { Card } from '../card/Card';
+import { Figure } from '../media/Figure';
 
 const Bone = styled(View, { height: 12, borderRadius: '$small', backgroundColor: '$pressed' });
 
 export function SkeletonRows({ count = 4 }: { count?: number }) {
   return (
-    <YStack role="progressbar" aria-label="Loading" gap="$sm">
+    <Figure role="progressbar" label="Loading" gap="$sm">
       {Array.from({ length: count }, (_, row) => (
         <Card
           key={row}
@@ -24,6 +25,6 @@ export function SkeletonRows({ count = 4 }: { count?: number }) {
           <Bone width={48} />
         </Card>
       ))}
-    </YStack>
+    </Figure>
   );
 }

@@ -2,6 +2,7 @@ import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 
 import { Icon } from '../icon/Icon';
+import { Figure } from '../media/Figure';
 import { Caption } from '../text/Text';
 
 interface StepIndicatorProps {
@@ -17,7 +18,7 @@ export function StepIndicator({ steps, current }: StepIndicatorProps) {
   };
 
   return (
-    <XStack role="img" aria-label={`Step ${current + 1} of ${steps.length}: ${steps[current]}`}>
+    <Figure flexDirection="row" label={`Step ${current + 1} of ${steps.length}: ${steps[current]}`}>
       {steps.map((name, step) => (
         <YStack key={name} flex={1} gap="$xs">
           <XStack alignItems="center">
@@ -41,6 +42,6 @@ export function StepIndicator({ steps, current }: StepIndicatorProps) {
           </Caption>
         </YStack>
       ))}
-    </XStack>
+    </Figure>
   );
 }

@@ -30,7 +30,7 @@ const LAYOUT = {
   minHeight: 56,
   paddingLeft: '$lg',
   paddingVertical: '$md',
-  $narrow: { gap: '$sm', paddingLeft: '$md' },
+  $narrow: { gap: '$sm' },
 } as const;
 
 /** Room for a long word of the title. With less, the trailing part drops under it. */

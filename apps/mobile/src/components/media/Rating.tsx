@@ -1,7 +1,6 @@
-import { XStack } from '@tamagui/stacks';
-
 import { Icon } from '../icon/Icon';
 import { Muted, Small } from '../text/Text';
+import { Figure } from './Figure';
 
 interface RatingProps {
   average: number | null;
@@ -12,20 +11,20 @@ interface RatingProps {
 export function Rating({ average, count }: RatingProps) {
   if (average === null || count === 0) {
     return (
-      <XStack role="img" aria-label="New, no ratings yet" alignItems="center" gap="$xs">
+      <Figure flexDirection="row" label="New, no ratings yet" alignItems="center" gap="$xs">
         <Icon name="star-outline" size={14} color="muted" />
         <Muted>New</Muted>
-      </XStack>
+      </Figure>
     );
   }
 
   const stars = average.toFixed(1);
   const basis = count ? `, ${count} ${count === 1 ? 'rating' : 'ratings'}` : '';
   return (
-    <XStack role="img" aria-label={`Rated ${stars} out of 5${basis}`} alignItems="center" gap="$xs">
+    <Figure flexDirection="row" label={`Rated ${stars} out of 5${basis}`} alignItems="center" gap="$xs">
       <Icon name="star" size={14} color="accent" />
       <Small>{stars}</Small>
       {count ? <Muted>({count})</Muted> : null}
-    </XStack>
+    </Figure>
   );
 }
