@@ -13,12 +13,15 @@ const LETTER_WIDTH = 7.2;
 const CLEARANCE = 11;
 const CITY_POPULATION = 200_000;
 const PEOPLE_PER_KM2 = 5500;
+const MIN_SHADED_PIXELS = 6;
+/** In order of choice. Below is for the town that a pin stands on. */
+const SIDES = ['right', 'left', 'below'] as const;
 
 type Box = Pixel & Size;
 
 interface TownLabel extends Pixel {
   town: Place;
-  side: 'left' | 'right';
+  side: (typeof SIDES)[number];
   isCity: boolean;
 }
 
@@ -37,7 +40,7 @@ export function labelTowns(
     ...markers.map((marker) => {
       const { x, y } = project(marker);
       const { width, height, anchor } = markerBox(marker);
-      return { x: x - anchor.x, y: y - anchor.y, width, height: height - CLEARANCE };
+      return { x: x - anchor.x, y: y - anchor.y, width, height: height - TOWN_NAME_GAP };
     }),
   ];
   const isFree = (box: Box) =>
@@ -50,18 +53,25 @@ export function labelTowns(
   return towns.flatMap((town) => {
     const { x, y } = project(town);
     const width = town.name.length * LETTER_WIDTH + TOWN_NAME_GAP + CLEARANCE;
-    const boxOn = (side: TownLabel['side']): Box => ({
-      x: side === 'right' ? x - TOWN_NAME_GAP : x + TOWN_NAME_GAP - width,
-      y: y - CLEARANCE,
-      width,
-      height: 2 * CLEARANCE,
-    });
-    const side = (['right', 'left'] as const).find((choice) => isFree(boxOn(choice)));
+    const height = 2 * CLEARANCE;
+    const boxes = {
+      right: { x: x - TOWN_NAME_GAP, y: y - CLEARANCE, width, height },
+      left: { x: x + TOWN_NAME_GAP - width, y: y - CLEARANCE, width, height },
+      below: { x: x - width / 2, y: y - 2, width, height },
+    };
+    const side = SIDES.find((choice) => isFree(boxes[choice]));
     if (!side) return [];
-    taken.push(boxOn(side));
+    taken.push(boxes[side]);
     return [{ town, x, y, side, isCity: town.population >= CITY_POPULATION }];
   });
 }
 
-/** Roughly how far a town's streets reach, for shading it. */
-export const builtUpKm = ({ population }: Place) => Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI);
+/** Roughly how far each town's streets reach, for those big enough to shade at this scale. */
+export const builtUpAreas = (towns: Place[], pixelsPerKm: number) =>
+  towns
+    .map(({ lat, lng, population }) => ({
+      lat,
+      lng,
+      radiusKm: Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI),
+    }))
+    .filter(({ radiusKm }) => radiusKm * pixelsPerKm >= MIN_SHADED_PIXELS);

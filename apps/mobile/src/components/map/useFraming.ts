@@ -9,8 +9,12 @@ const ROUGH_VIEW_DEGREES = 4;
 /** Fits the map whenever its content changes, without snatching it from the person using it. */
 export function useFraming({ extent, onPick }: MapCanvasProps, fit: () => void) {
   const isHeld = useRef(false);
+  const refit = () => {
+    fit();
+    isHeld.current = false;
+  };
   const follow = () => {
-    if (!isHeld.current) fit();
+    if (!isHeld.current) refit();
   };
   const onNewContent = useEffectEvent(() => {
     follow();
@@ -20,13 +24,10 @@ export function useFraming({ extent, onPick }: MapCanvasProps, fit: () => void) 
 
   return {
     follow,
+    refit,
     /** A map that only shows things stays where it was put. One that picks still follows a search. */
     hold: () => {
       isHeld.current = !onPick;
-    },
-    refit: () => {
-      isHeld.current = false;
-      fit();
     },
     tap: (point: Point, viewDegrees: number) => {
       if (!onPick) return;

@@ -18,6 +18,8 @@ function createMap(element: HTMLElement): L.Map {
     renderer: L.svg({ padding: OVERDRAW }),
     zoomSnap: 0.25,
     zoomControl: false,
+    // Leaflet throws if its screen closes during the animation.
+    zoomAnimation: false,
     boxZoom: false,
     doubleClickZoom: false,
     // The wheel scrolls the page until the map is clicked.
@@ -31,6 +33,8 @@ function createMap(element: HTMLElement): L.Map {
 
 export function LeafletMap(props: MapCanvasProps) {
   const [map, setMap] = useState<L.Map | null>(null);
+  // Leaflet focuses the map on a click, which `:focus-visible` takes for the keyboard.
+  const [usesKeyboard, setUsesKeyboard] = useState(true);
   const mount = useCallback((element: HTMLDivElement) => {
     const created = createMap(element);
     setMap(created);
@@ -51,6 +55,9 @@ export function LeafletMap(props: MapCanvasProps) {
         aria-label={props.label}
         aria-description={props.onPick && PICKING_KEYS}
         data-picks={Boolean(props.onPick)}
+        data-keyboard={usesKeyboard}
+        onPointerDown={() => setUsesKeyboard(false)}
+        onKeyUp={() => setUsesKeyboard(true)}
         className="leaflet-container"
       />
       {map && <MapContents map={map} {...props} />}

@@ -31,7 +31,7 @@ export function MapContents({ map, ...props }: MapCanvasProps & { map: L.Map }) 
   const [view, setView] = useState<L.LatLngBounds>();
   const framing = useFraming(props, () => fit(map, extent));
 
-  const onDrag = useEffectEvent(framing.hold);
+  const onMoved = useEffectEvent(framing.hold);
   const onPick = useEffectEvent((point: L.LatLng) => {
     framing.tap(point, map.getBounds().getNorth() - map.getBounds().getSouth());
   });
@@ -46,8 +46,8 @@ export function MapContents({ map, ...props }: MapCanvasProps & { map: L.Map }) 
   useEffect(() => {
     const handlers: L.LeafletEventHandlerFnMap = {
       moveend: () => setView(map.getBounds()),
-      dragstart: () => onDrag(),
-      zoomanim: () => onDrag(),
+      dragstart: () => onMoved(),
+      zoomstart: () => onMoved(),
       click: ({ latlng }) => onPick(latlng),
       keydown: ({ originalEvent }) => {
         if (originalEvent.key === 'Enter') onPick(map.getCenter());

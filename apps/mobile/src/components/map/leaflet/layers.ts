@@ -6,7 +6,7 @@ import { colors } from '@/styles/tokens';
 
 import { lngNear } from '../extent';
 import { AREA, markerBox, markerSvg, ROUTE } from '../marker-art';
-import { builtUpKm, labelTowns } from '../town-labels';
+import { builtUpAreas, labelTowns } from '../town-labels';
 import type { MapContent, MapMarker } from '../types';
 
 /** The copy of a point that is nearest the view, since Leaflet's world repeats. */
@@ -28,13 +28,15 @@ export const tileLayer = ({ url, attribution }: NonNullable<Market['map_tiles']>
 export function groundLayers(map: L.Map, towns: Place[], countries?: L.LatLngTuple[][]): L.Layer[] {
   const renderer = L.svg({ pane: 'tilePane', padding: OVERDRAW });
   const fill = (fillColor: string) => ({ ...STILL, renderer, fillColor, fillOpacity: 1, stroke: false });
+  const view = map.getBounds();
+  const pixelsPerKm = (map.getSize().y * 1000) / map.distance(view.getSouthWest(), view.getNorthWest());
   const coast = { ...fill(colors.mapLand), stroke: true, color: colors.mapBorder, weight: 1 };
   return [
     renderer,
-    L.rectangle(map.getBounds().pad(OVERDRAW), fill(countries ? colors.mapWater : colors.mapLand)),
+    L.rectangle(view.pad(OVERDRAW), fill(countries ? colors.mapWater : colors.mapLand)),
     ...(countries ?? []).map((outline) => L.polygon(outline, coast)),
-    ...towns.map((town) =>
-      L.circle(inView(map, town), { ...fill(colors.mapTown), radius: builtUpKm(town) * 1000 }),
+    ...builtUpAreas(towns, pixelsPerKm).map((area) =>
+      L.circle(inView(map, area), { ...fill(colors.mapTown), radius: area.radiusKm * 1000 }),
     ),
   ];
 }

@@ -9,9 +9,16 @@ import { colors, fontSize } from '@/styles/tokens';
 import { boundsCovering } from '../extent';
 import type { Size } from '../layout';
 import { AREA, markerBox, markerSvg, ROUTE } from '../marker-art';
-import { builtUpKm, labelTowns, TOWN_NAME_GAP } from '../town-labels';
+import { builtUpAreas, labelTowns, TOWN_NAME_GAP } from '../town-labels';
 import type { MapContent } from '../types';
 import type { Projection } from './projection';
+
+/** Where a name's baseline starts, from its town's dot. */
+const NAME_PLACES = {
+  right: { x: TOWN_NAME_GAP, y: 4, anchor: 'start' },
+  left: { x: -TOWN_NAME_GAP, y: 4, anchor: 'end' },
+  below: { x: 0, y: 15, anchor: 'middle' },
+} as const;
 
 interface SketchProps extends MapContent {
   size: Size;
@@ -21,20 +28,20 @@ interface SketchProps extends MapContent {
 export function Sketch({ size, projection, markers, route, straightLine, circle }: SketchProps) {
   const { view, toPixel, pixelsPerKm } = projection;
   const towns = useTownsWithin(boundsCovering(view));
-  const disc = (centre: { lat: number; lng: number }, km: number) => {
-    const { x, y } = toPixel(centre);
-    return { cx: x, cy: y, r: km * pixelsPerKm };
+  const disc = (area: NonNullable<MapContent['circle']>) => {
+    const { x, y } = toPixel(area);
+    return { cx: x, cy: y, r: area.radiusKm * pixelsPerKm };
   };
 
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
       <Svg {...size}>
-        {towns.map((town, index) => (
-          <Circle key={index} {...disc(town, builtUpKm(town))} fill={colors.mapTown} />
+        {builtUpAreas(towns, pixelsPerKm).map((area, index) => (
+          <Circle key={index} {...disc(area)} fill={colors.mapTown} />
         ))}
         {circle && (
           <Circle
-            {...disc(circle, circle.radiusKm)}
+            {...disc(circle)}
             stroke={AREA.colour}
             strokeWidth={AREA.width}
             fill={AREA.colour}
@@ -56,9 +63,9 @@ export function Sketch({ size, projection, markers, route, straightLine, circle 
           <Fragment key={index}>
             <Circle cx={x} cy={y} r={isCity ? 3.5 : 2.5} fill={colors.muted} />
             <Text
-              x={[side === 'right' ? x + TOWN_NAME_GAP : x - TOWN_NAME_GAP]}
-              y={[y + fontSize.caption / 3]}
-              textAnchor={side === 'right' ? 'start' : 'end'}
+              x={[x + NAME_PLACES[side].x]}
+              y={[y + NAME_PLACES[side].y]}
+              textAnchor={NAME_PLACES[side].anchor}
               fontFamily={fontFamily}
               fontSize={fontSize.caption}
               fill={colors.inkPressed}
