@@ -18,9 +18,10 @@ export function dateAt(instant: Instant, zone: string): LocalDate {
   return local(instant, zone).toFormat('yyyy-MM-dd', { locale: 'en-US' });
 }
 
-/** The instant at which the market's clocks show `time` (HH:mm) on `date`. */
+/** When the market's clocks first show `time` (HH:mm) on `date`. A time that they skip moves on with them. */
 export function instantOn(date: LocalDate, time: string, zone: string): Instant {
-  return instantAt(local(`${date}T${time}`, zone).toMillis());
+  const readings = local(`${date}T${time}`, zone).getPossibleOffsets();
+  return instantAt(Math.min(...readings.map((reading) => reading.toMillis())));
 }
 
 const dayStarts = new Map<string, Instant>();
@@ -31,9 +32,7 @@ export function startOfDate(date: LocalDate, zone: string): Instant {
   const key = date + zone;
   const known = dayStarts.get(key);
   if (known) return known;
-  const midnight = instantOn(date, '00:00', zone);
-  const hourBefore = after(midnight, -HOUR);
-  const start = dateAt(hourBefore, zone) === date ? hourBefore : midnight;
+  const start = instantOn(date, '00:00', zone);
   dayStarts.set(key, start);
   return start;
 }

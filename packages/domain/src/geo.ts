@@ -75,24 +75,36 @@ export function boundsAround(centre: Point, km: number): Bounds {
   };
 }
 
-const DEGREES = String.raw`([+-]?\d+(?:[.,]\d+)?)\s*°?(?:\s*(\d+(?:\.\d+)?)\s*['′])?(?:\s*(\d+(?:\.\d+)?)\s*(?:"|′′|''))?`;
+const SIXTIETHS = String.raw`([0-5]?\d(?:[.,]\d+)?)`;
+const DEGREES = String.raw`([+-]?\d{1,3}(?:[.,]\d+)?)(?!\d) ?°?(?: ?${SIXTIETHS} ?['′])?(?: ?${SIXTIETHS} ?(?:"|′′|''))?`;
 const PAIR = new RegExp(
-  String.raw`^\(?\s*${DEGREES}\s*([NS])?(?:\s*[,;/]\s*|\s+)${DEGREES}\s*([EW])?\s*\)?$`,
+  String.raw`^[([]? ?${DEGREES} ?([NS])?(?: ?[,;/] ?| )${DEGREES} ?([EW])? ?[)\]]?$`,
   'i',
 );
-const IN_MAP_LINK = /(?:@|geo:|[?&](?:q|ll|query)=)(-?\d+\.\d+)(?:,|%2C)\s*(-?\d+\.\d+)/i;
+/** A link's pin comes before the centre of its view, which can be streets away. */
+const IN_MAP_LINK = [
+  /^.*!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/,
+  /[?&]mlat=(-?\d+\.\d+)&mlon=(-?\d+\.\d+)/,
+  /[?&](?:q|query)=(-?\d+\.\d+)(?:,|%2C) ?(-?\d+\.\d+)/i,
+  /(?:@|geo:|[?&]ll=)(-?\d+\.\d+)(?:,|%2C) ?(-?\d+\.\d+)/i,
+];
+/** "51,5" is more likely half of a pair than a whole one, and "51,5,12" splits in two ways. */
+const AMBIGUOUS = /^[+-]?\d+(?:,\d+){1,2}$/;
+const LONGEST_LINK = 2000;
+
+const decimal = (text: string) => Number(text.replace(',', '.'));
 
 function toDegrees([degrees = '', minutes = '0', seconds = '0', side = '']: (string | undefined)[]): number {
-  const size = Math.abs(Number(degrees.replace(',', '.'))) + Number(minutes) / 60 + Number(seconds) / 3600;
+  const size = Math.abs(decimal(degrees)) + decimal(minutes) / 60 + decimal(seconds) / 3600;
   return degrees.startsWith('-') || /[SW]/i.test(side) ? -size : size;
 }
 
 /** Reads "51.5, -0.12", "51,5 -0,12", 51°30'N 0°7'W or a map link; null for anything else. */
 export function parseCoordinates(typed: string): Point | null {
-  const text = plainDigits(typed).replace(/’/g, "'").replace(/”/g, '"');
-  // "51,5" is more likely half of a pair than a whole one.
-  if (text.length > 500 || /^[+-]?\d+,\d+$/.test(text)) return null;
-  const parts = PAIR.exec(IN_MAP_LINK.exec(text)?.slice(1).join(' ') ?? text);
+  const text = plainDigits(typed.replace(/[º˚]/g, '°')).replace(/’/g, "'").replace(/”/g, '"');
+  if (text.length > LONGEST_LINK || AMBIGUOUS.test(text)) return null;
+  const linked = IN_MAP_LINK.map((pattern) => pattern.exec(text)).find(Boolean);
+  const parts = PAIR.exec(linked?.slice(1).join(' ') ?? text);
   if (!parts) return null;
   const point = { lat: toDegrees(parts.slice(1, 5)), lng: toDegrees(parts.slice(5, 9)) };
   return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;

@@ -10,21 +10,34 @@ export type Parsed<T> = { ok: true; value: T } | { ok: false; message: string };
 
 const refused = (message: string): Parsed<never> => ({ ok: false, message });
 
-const GROUPED = /^[1-9]\d{0,2}(?:_\d{3})+$|^[1-9]\d?(?:_\d{2})+_\d{3}$/;
-const LOCAL_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
+/** Bare digits, thousands or lakhs, with the same separator throughout. */
+const WHOLE_PART = /^\d*$|^[1-9]\d{0,2}(\D)\d{3}(?:\1\d{3})*$|^[1-9]\d?(\D)(?:\d{2}\2)+\d{3}$/;
+/** Arabic, Persian, the scripts of India, Thai, Lao, Tibetan, Burmese and Khmer. */
+const LOCAL_ZEROS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20, 0x1040,
+  0x17e0,
+];
+/** Far more than any number needs, and few enough that no pattern can be slow on them. */
+const MAX_NUMBER_LENGTH = 100;
+
+function asciiDigit(character: string): string {
+  const code = character.charCodeAt(0);
+  const zero = LOCAL_ZEROS.find((each) => code >= each && code <= each + 9);
+  return zero === undefined ? character : String(code - zero);
+}
 
 /** Turns what any keyboard or pasted document gives into ASCII digits and marks. */
 export function plainDigits(text: string): string {
+  // The caret stops 10² from being normalised to 102.
   return text
+    .replace(/[²³¹\u2070-\u2089]/g, '^$&')
     .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]/g, (digit) => {
-      const code = digit.charCodeAt(0);
-      return String(code - (LOCAL_ZEROS.findLast((zero) => zero <= code) ?? 0));
-    })
-    .replace(/\u066b/g, '.')
-    .replace(/\u066c/g, ' ')
+    .replace(/[\u0660-\u17e9]/g, asciiDigit)
+    .replace(/[\u066b\u3002]/g, '.')
+    .replace(/[\u060c\u3001]/g, ',')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\s\u066c]+/g, ' ')
     .trim();
 }
 
@@ -39,16 +52,17 @@ function decimalMarkAt(text: string, decimals: number, style: NumberStyle): numb
 
 /** Reads typed text as a whole count of 10^-decimals, with no floating point on the way. */
 export function parseScaled(typed: string, decimals: number, style: NumberStyle): Parsed<number> {
-  const match = /^([+-]?)\s*([\d.,][\d.,\s'’]*)$/.exec(plainDigits(typed));
-  const [, sign, text] = match ?? [];
+  const plain = plainDigits(typed);
+  if (plain.length > MAX_NUMBER_LENGTH) return refused('That is too long for a number');
+  const [, sign, text] = /^([+-]?) ?([\d.,][\d., '’]*)$/.exec(plain) ?? [];
   if (text === undefined || !/\d/.test(text)) {
-    return refused(typed.trim() ? 'Use digits only, such as 1250' : 'Enter a number');
+    return refused(plain ? 'Use digits only, such as 1250' : 'Enter a number');
   }
 
   const at = decimalMarkAt(text, decimals, style);
-  const whole = (at < 0 ? text : text.slice(0, at)).replace(/[.,'’]|\s+/g, '_');
+  const whole = at < 0 ? text : text.slice(0, at);
   const fraction = at < 0 ? '' : text.slice(at + 1).replace(/0+$/, '');
-  if ((whole.includes('_') && !GROUPED.test(whole)) || /\D/.test(fraction)) {
+  if (!WHOLE_PART.test(whole) || /\D/.test(fraction)) {
     return refused('The separators are unclear. Type the number without thousands separators');
   }
   if (fraction.length > decimals) {
@@ -57,7 +71,7 @@ export function parseScaled(typed: string, decimals: number, style: NumberStyle)
     );
   }
 
-  const value = Number(whole.replace(/_/g, '') + fraction.padEnd(decimals, '0'));
+  const value = Number(whole.replace(/\D/g, '') + fraction.padEnd(decimals, '0'));
   if (!Number.isSafeInteger(value)) return refused('That number is too large');
   return { ok: true, value: sign === '-' && value > 0 ? -value : value };
 }
@@ -82,7 +96,10 @@ export function formatScaled(value: number, decimals: number, style: NumberStyle
 
 /** Writes a count or a measure, rounded to at most `decimals` places. */
 export function formatNumber(value: number, style: NumberStyle, decimals = 0): string {
-  const [whole = '0', fraction = ''] = value.toFixed(decimals).split('.');
+  const [whole = '0', fraction = ''] = value
+    .toFixed(decimals)
+    .replace(/^-(?=[0.]+$)/, '')
+    .split('.');
   return joinParts(whole, fraction.replace(/0+$/, ''), style);
 }
 
