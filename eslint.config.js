@@ -10,7 +10,7 @@ const SOURCE = ['{packages,apps}/*/src/**/*.{ts,tsx}', 'apps/mobile/app/**/*.{ts
 
 /** A part of the server imports from its own line and the lines under it. */
 const SERVER_LAYERS = [
-  ['main.ts', 'cli', 'demo', 'backup'],
+  ['main.ts', 'cli', 'demo', 'stand-in', 'backup'],
   ['server.ts', 'app.ts'],
   ['realtime', 'privacy'],
   ['chat'],
@@ -75,7 +75,7 @@ export default defineConfig(
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import/resolver': { typescript: { project: `${ROOT}/apps/mobile/tsconfig.json` } },
     },
-    plugins: { import: importPlugin },
+    plugins: importPlugin.flatConfigs.recommended.plugins,
     rules: {
       '@typescript-eslint/no-confusing-void-expression': 'off',
       '@typescript-eslint/no-duplicate-type-constituents': ['error', { ignoreUnions: true }],

@@ -1,0 +1,22 @@
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { npm } from './run.mjs';
+
+const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico|txt)$/;
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+export async function exportWeb(folder) {
+  await rm(folder, { recursive: true, force: true });
+  await npm(['run', '--silent', 'export:web', '-w', '@brickbid/mobile', '--', '--output-dir', folder]);
+  const names = await readdir(folder, { recursive: true });
+  await Promise.all(
+    names.filter((name) => COMPRESSIBLE.test(name)).map((name) => precompress(join(folder, name))),
+  );
+}
