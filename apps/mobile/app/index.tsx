@@ -1,0 +1,4 @@
+/** Never drawn: the guard sends everyone on to their own first screen. */
+export default function Start() {
+  return null;
+}

@@ -1,0 +1,10 @@
+import { useLiveUpdates } from '@/services/live-updates';
+import { useDeviceRegistration } from '@/services/push';
+import type { Session } from '@/stores/session';
+
+/** What runs on every screen for someone with a role. */
+export function BackgroundWork({ session }: { session: Session }) {
+  useLiveUpdates(session);
+  useDeviceRegistration();
+  return null;
+}

@@ -1,0 +1,40 @@
+import { useMedia, View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
+import type { PropsWithChildren } from 'react';
+import { Image } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { Muted, Title } from '@/components/text/Text';
+import { Pitch } from './Pitch';
+
+const LOGO = require('../../../../assets/logo.png');
+const LOGO_SIZE = 64;
+const FORM_WIDTH = 380;
+
+interface EntryFrameProps extends PropsWithChildren {
+  title: string;
+  lead: string;
+}
+
+/** The page around each signed-out form. */
+export function EntryFrame({ title, lead, children }: EntryFrameProps) {
+  const { roomy } = useMedia();
+  return (
+    <Screen bare wide title={title}>
+      <XStack flexGrow={1} alignItems="center" gap="$xxl">
+        {roomy && <Pitch />}
+        <View flex={1} alignItems="center">
+          <YStack width="100%" maxWidth={FORM_WIDTH} gap="$lg">
+            <YStack alignItems="center" gap="$xs" marginBottom="$sm">
+              <Image source={LOGO} alt="BrickBid" style={{ width: LOGO_SIZE, height: LOGO_SIZE }} />
+              <Title textAlign="center" marginTop="$md">
+                {title}
+              </Title>
+              <Muted textAlign="center">{lead}</Muted>
+            </YStack>
+            {children}
+          </YStack>
+        </View>
+      </XStack>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type { Page } from '@brickbid/domain/contract';
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { api } from './api';
+
+interface PagingOptions {
+  enabled?: boolean;
+  /** False keeps it out of the offline cache, as suits a search. */
+  persist?: boolean;
+  /** Shows the last rows while those for new filters load. */
+  keepPrevious?: boolean;
+}
+
+/** A list read page by page. */
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  path: string,
+  params?: object,
+  { enabled, persist, keepPrevious }: PagingOptions = {},
+) {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => api.get<Page<Item>>(path, { ...params, cursor: pageParam }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next_cursor,
+    enabled,
+    meta: { persist },
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
