@@ -24,8 +24,7 @@ const LOOKS = {
 
 const DISABLED: Look = { text: 'muted', fill: 'line', pressed: 'line' };
 
-export type ButtonProps = Omit<TappableProps, 'children'> & {
-  children: string;
+export type ButtonProps = TappableProps & {
   variant?: keyof typeof LOOKS;
   icon?: IconName;
   small?: boolean;

@@ -1,4 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
+import type { PropsWithChildren } from 'react';
 
 import { tones } from '@/styles/tokens';
 
@@ -15,8 +16,7 @@ const ICONS = {
   danger: 'alert-circle',
 } as const;
 
-interface NoticeProps {
-  children: string;
+interface NoticeProps extends PropsWithChildren {
   tone?: keyof typeof ICONS;
   title?: string;
   icon?: IconName;
@@ -26,7 +26,7 @@ interface NoticeProps {
 export function Notice({ children, tone = 'info', title, icon = ICONS[tone], action }: NoticeProps) {
   const { text, tint } = tones[tone];
   const urgent = tone === 'danger';
-  useAnnouncement(urgent ? children : undefined);
+  useAnnouncement(urgent && typeof children === 'string' ? children : undefined);
 
   return (
     <XStack

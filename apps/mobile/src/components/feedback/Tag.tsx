@@ -1,12 +1,12 @@
 import { XStack } from '@tamagui/stacks';
+import type { PropsWithChildren } from 'react';
 
 import { tones, type Tone } from '@/styles/tokens';
 
 import { Icon, type IconName } from '../icon/Icon';
 import { Caption } from '../text/Text';
 
-interface TagProps {
-  children: string;
+interface TagProps extends PropsWithChildren {
   tone?: Tone;
   icon?: IconName;
 }

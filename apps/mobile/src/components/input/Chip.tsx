@@ -2,7 +2,7 @@ import { Tappable, type TappableProps } from '../button/Tappable';
 import { Icon, type IconName } from '../icon/Icon';
 import { Small } from '../text/Text';
 
-type ChipProps = Omit<TappableProps, 'children'> & { children: string; selected?: boolean; icon?: IconName };
+type ChipProps = TappableProps & { selected?: boolean; icon?: IconName };
 
 export function Chip({ children, selected, icon, ...props }: ChipProps) {
   const color = selected ? 'card' : 'ink';
