@@ -3,6 +3,7 @@ import { distanceKm } from '@brickbid/domain/geo';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { nearestTown, searchTowns, townsWithin } from '../src/places/towns';
+import { startMarket } from './support/server';
 
 const LONDON = { lat: 51.5, lng: -0.12 };
 const PHILADELPHIA = { lat: 39.95, lng: -75.16 };
@@ -87,4 +88,26 @@ describe('towns within a box', () => {
     expect(labels(towns)).toEqual(expect.arrayContaining(['Suva, FJ', 'Nuku‘alofa, TO']));
     expect(towns.filter(({ lng }) => lng > -174 && lng < 177)).toEqual([]);
   });
+});
+
+test('the routes serve anyone signed in, even before they have a role, and refuse bad values', async () => {
+  const market = await startMarket();
+  const newcomer = await market.newcomer();
+
+  const found = await newcomer.get('/places?q=reading&lat=39.95&lng=-75.16');
+  expect(found.next_cursor).toBeNull();
+  expect(found.items[0]).toEqual({
+    name: 'Reading',
+    country: 'US',
+    lat: 40.33565,
+    lng: -75.92687,
+    population: 87879,
+  });
+  expect(labels(await newcomer.all('/places/within?south=-22&west=177&north=-16&east=-174'))[0]).toBe(
+    'Suva, FJ',
+  );
+
+  expect((await market.anyone.send('GET', '/places?q=reading')).status).toBe(401);
+  expect((await newcomer.send('GET', `/places?q=${'a'.repeat(101)}`)).status).toBe(422);
+  expect((await newcomer.send('GET', '/places/within?south=-91&west=0&north=1&east=1')).status).toBe(422);
 });
