@@ -70,7 +70,10 @@ function amount(label: string, max: number): NumberRule {
 export const normaliseEmail = (typed: string): string => typed.trim().toLowerCase();
 
 /** A phone number as a dialler takes it. */
-export const diallable = (phone: string): string => plainDigits(phone).replace(/\(0\)|(?!^\+)\D/g, '');
+export const diallable = (phone: string): string =>
+  plainDigits(phone)
+    .replace(/^\(\+/, '+')
+    .replace(/(?!^)\(0\)|(?!^\+)\D/g, '');
 
 const emailProblem = (value: string) =>
   /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/.test(value)

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BID_STATUSES } from '../bids';
 import { FIELDS } from '../fields';
 import { PublicTrucker } from './accounts';
-import { id, instant, instantInput, optionalText, pageOf } from './common';
+import { id, instant, instantInput, optionalText } from './common';
 import { Order } from './orders';
 
 const offer = { fee_minor: z.int(), slot_start: instantInput, slot_end: instantInput };
@@ -65,8 +65,6 @@ export const Job = Order.pick({
   my_bid: Bid.nullable(),
 });
 export type Job = z.infer<typeof Job>;
-
-export const JobBoard = pageOf(Job);
 
 export const JobDetail = Job.extend({
   /** Why the caller can't bid now. */

@@ -15,8 +15,6 @@ export const Payment = z.object({
   cause: z.enum(['cancelled', 'expired', 'trucker_cancelled', 'late_payment', 'operator']).nullable(),
   /** The operator's words. */
   reason: z.string().nullable(),
-  /** True when no money moves. */
-  test: z.boolean(),
   at: instant,
 });
 export type Payment = z.infer<typeof Payment>;

@@ -1,0 +1,50 @@
+import { Done, Market, MarketChanges, MarketOptions } from '@brickbid/domain/contract';
+import { forAnyone, forRoles, type Routes } from '../platform/http/api';
+import { changeMarket, marketOptions } from './settings';
+
+export const marketRoutes: Routes = (api, platform) => {
+  const { mapTiles, demo } = platform.settings;
+  const describeMarket = async (): Promise<Market> => {
+    const { market, now } = await platform.scope();
+    return { ...market, now, map_tiles: mapTiles ?? null, demo: demo ?? false };
+  };
+
+  api.get(
+    '/health',
+    {
+      config: { ...forAnyone, rateLimit: false },
+      schema: { summary: 'Whether the server can reach its database', response: { 200: Done } },
+    },
+    async () => {
+      await platform.db.selectFrom('market').select('id').execute();
+      return { ok: true as const };
+    },
+  );
+
+  api.get(
+    '/market',
+    { config: forAnyone, schema: { summary: "The market's settings and clock", response: { 200: Market } } },
+    describeMarket,
+  );
+
+  api.get(
+    '/operator/market/options',
+    {
+      config: forRoles('operator'),
+      schema: { summary: 'The currencies and time zones to choose from', response: { 200: MarketOptions } },
+    },
+    marketOptions,
+  );
+
+  api.patch(
+    '/operator/market',
+    {
+      config: forRoles('operator'),
+      schema: { summary: "Change the market's settings", body: MarketChanges, response: { 200: Market } },
+    },
+    async ({ body }) => {
+      await platform.transact((tx) => changeMarket(tx, body));
+      return describeMarket();
+    },
+  );
+};

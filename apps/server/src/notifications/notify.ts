@@ -1,0 +1,45 @@
+import type { NotificationKind } from '@brickbid/domain/notifications';
+import { inBatches } from '../platform/database/queries';
+import type { NotificationFacts, NotificationRow } from '../platform/database/tables';
+import { newId } from '../platform/ids';
+import type { Tx } from '../platform/platform';
+
+export interface Notice {
+  to: string;
+  kind: NotificationKind;
+  order_id?: string;
+  facts?: NotificationFacts;
+}
+
+const ROWS_PER_INSERT = 200;
+
+/** Stores each notice, and pushes it once the transaction commits. */
+export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
+  const rows = notices.map(({ to, kind, order_id = null, facts = {} }): NotificationRow => ({
+    id: newId(),
+    user_id: to,
+    kind,
+    order_id,
+    facts,
+    read: false,
+    at: tx.now,
+  }));
+  for (const batch of inBatches(rows, ROWS_PER_INSERT)) {
+    await tx.db.insertInto('notifications').values(batch).execute();
+  }
+  for (const notification of rows)
+    tx.signal({ type: 'notification', to: notification.user_id, notification });
+}
+
+export async function notifyOperators(tx: Tx, notice: Omit<Notice, 'to'>): Promise<void> {
+  const operators = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'operator')
+    .where('deleted_at', 'is', null)
+    .execute();
+  await notify(
+    tx,
+    operators.map(({ id }) => ({ ...notice, to: id })),
+  );
+}

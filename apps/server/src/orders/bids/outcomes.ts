@@ -1,0 +1,64 @@
+import type { Move } from '@brickbid/domain/lifecycle';
+import { readTrucker } from '../../accounts/truckers';
+import { isHidden } from '../../accounts/visibility';
+import type { BidRow } from '../../platform/database/tables';
+import { tell, type OrderChange } from '../lifecycle/change';
+
+const bidsOf = ({ tx, order }: OrderChange) => tx.db.updateTable('bids').where('order_id', '=', order.id);
+
+/** Active bids lose, but for the accepted one. */
+async function endBidding(change: OrderChange): Promise<void> {
+  const { tx, order } = change;
+  if (order.trucker_id) tx.signal({ type: 'offers_changed', trucker_id: order.trucker_id });
+  if (order.bid_count === 0) return;
+
+  const ended = await bidsOf(change)
+    .where('status', '=', 'active')
+    .set('status', (eb) =>
+      eb
+        .case()
+        .when('id', '=', order.accepted_bid_id)
+        .then('accepted' as const)
+        .else('lost' as const)
+        .end(),
+    )
+    .returning(['trucker_id', 'status'])
+    .execute();
+  order.bid_count = 0;
+  for (const bid of ended) if (bid.status === 'lost') tell(change, bid.trucker_id, 'bid_lost');
+}
+
+/** Takes the job from its trucker, whose bid becomes `outcome`. */
+async function unassign(change: OrderChange, outcome: Pick<BidRow, 'status' | 'barred'>): Promise<void> {
+  const { tx, order } = change;
+  await bidsOf(change).where('id', '=', order.accepted_bid_id).set(outcome).execute();
+  if (order.trucker_id) tx.signal({ type: 'offers_changed', trucker_id: order.trucker_id });
+  order.bid_count = outcome.status === 'active' ? 1 : 0;
+  order.accepted_bid_id = order.trucker_id = order.slot_start = order.slot_end = null;
+  order.delivery_fee_minor = null;
+}
+
+async function restore(change: OrderChange): Promise<void> {
+  const { tx, order } = change;
+  const isLeaving = order.trucker_id !== null && isHidden(await readTrucker(tx.db, order.trucker_id));
+  await unassign(change, { status: isLeaving ? 'withdrawn' : 'active', barred: false });
+  if (order.bid_deadline <= tx.now) return;
+
+  const losers = await tx.db
+    .selectFrom('bids')
+    .innerJoin('users', 'users.id', 'bids.trucker_id')
+    .select('trucker_id')
+    .where('order_id', '=', order.id)
+    .where('status', '=', 'lost')
+    .where('deletion_requested_at', 'is', null)
+    .execute();
+  for (const { trucker_id } of losers) tell(change, trucker_id, 'bid_again');
+}
+
+/** What the `bids` column of the lifecycle table does. */
+export const BID_EFFECTS: Record<NonNullable<Move['bids']>, (change: OrderChange) => Promise<void>> = {
+  award: endBidding,
+  close: endBidding,
+  restore,
+  bar: (change) => unassign(change, { status: 'withdrawn', barred: true }),
+};

@@ -1,0 +1,80 @@
+import { overdueMove, timerOf } from '@brickbid/domain/order-rules';
+import { SECOND } from '@brickbid/domain/time';
+import { notify } from '../../notifications/notify';
+import type { OrderRow } from '../../platform/database/tables';
+import type { Platform, Tx } from '../../platform/platform';
+import { found } from '../../platform/refusal';
+import { sweepEach, type Sweep } from '../../platform/sweeps';
+import { sendRefund } from '../payments/refunds';
+import { tell, type OrderChange } from './change';
+import { applyMove } from './moves';
+
+export function wakeTime(order: OrderRow): string | null {
+  const reminder = order.status === 'awaiting_bids' ? order.remind_at : null;
+  return reminder ?? timerOf(order)?.at ?? null;
+}
+
+/** Makes whatever moves time has made due, so that a deadline binds whether or not its sweep has run. */
+async function catchUp(change: OrderChange): Promise<void> {
+  const { order, tx } = change;
+  for (let move; (move = overdueMove(order, tx.now));) await applyMove(change, move, null);
+
+  if (order.status === 'awaiting_bids' && order.remind_at && order.remind_at <= tx.now) {
+    order.remind_at = null;
+    if (order.bid_count > 0) tell(change, order.client_id, 'bid_reminder');
+  }
+}
+
+/** Changes to these alone are announced by other signals, or shown to nobody. */
+const QUIET_COLUMNS = new Set(['bid_count', 'remind_at', 'wake_at']);
+
+async function save({ tx, order, events, notices }: OrderChange, before: OrderRow): Promise<void> {
+  order.wake_at = wakeTime(order);
+  const changed = Object.entries(order).filter(
+    ([column, value]) => value !== before[column as keyof OrderRow],
+  );
+  if (changed.length > 0) {
+    await tx.db.updateTable('orders').set(Object.fromEntries(changed)).where('id', '=', order.id).execute();
+  }
+  if (events.length > 0) await tx.db.insertInto('status_events').values(events).execute();
+
+  if (changed.some(([column]) => !QUIET_COLUMNS.has(column))) {
+    for (const to of new Set([order.client_id, before.trucker_id, order.trucker_id])) {
+      if (to) tx.signal({ type: 'status_changed', to, order_id: order.id, status: order.status });
+    }
+  }
+  await notify(tx, notices);
+}
+
+/** The one way to change an order: status, events, stock, money and notifications commit together. */
+export async function changeOrder<T>(
+  platform: Platform,
+  orderId: string,
+  work: (change: OrderChange) => Promise<T>,
+): Promise<T> {
+  const { result, refunds } = await platform.transact(async (tx: Tx) => {
+    const query = tx.db.selectFrom('orders').selectAll().where('id', '=', orderId);
+    const before = found(await tx.locked(query).executeTakeFirst(), 'order');
+    const change: OrderChange = { tx, order: { ...before }, events: [], notices: [], refunds: [] };
+    await catchUp(change);
+    const result = await work(change);
+    await save(change, before);
+    return { result, refunds: change.refunds };
+  });
+  for (const refund of refunds) await sendRefund(platform, refund);
+  return result;
+}
+
+export const orderTimerSweep: Sweep = {
+  name: 'order timers',
+  everyMs: SECOND,
+  async run(platform) {
+    const due = await platform.db
+      .selectFrom('orders')
+      .select('id')
+      .where('wake_at', '<=', platform.clock.now())
+      .orderBy('wake_at')
+      .execute();
+    await sweepEach(due, ({ id }) => changeOrder(platform, id, () => Promise.resolve()));
+  },
+};

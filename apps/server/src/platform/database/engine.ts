@@ -1,0 +1,42 @@
+import type { Kysely, SelectQueryBuilder } from 'kysely';
+import type { Signal } from '../signals';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+/** The column types whose SQL names differ between the engines. */
+export interface ColumnTypes {
+  id: string;
+  instant: string;
+  date: string;
+  json: string;
+}
+
+/**
+ * All that differs between SQLite and PostgreSQL. Through either one, booleans, 64-bit numbers,
+ * instants (ISO text), dates and JSON go in and come out as the types in `Tables`.
+ */
+export interface Engine {
+  name: 'sqlite' | 'postgres';
+  db: Db;
+  columnTypes: ColumnTypes;
+  transaction: <T>(work: (transaction: Db) => Promise<T>) => Promise<T>;
+  locked: <Database, From extends keyof Database, Row>(
+    query: SelectQueryBuilder<Database, From, Row>,
+  ) => SelectQueryBuilder<Database, From, Row>;
+  /** Tells the other processes, if and when the transaction commits. */
+  broadcast: (transaction: Db, signals: Signal[]) => Promise<void>;
+  listen: (deliver: (signal: Signal) => void) => Promise<void>;
+  /** False while other processes' signals can't be heard. */
+  isListening: () => boolean;
+  /** Whether an error means that storage is full or away, and a later try may work. */
+  isOutage: (error: unknown) => boolean;
+  close: () => Promise<void>;
+}
+
+export function errorCode(error: unknown): string {
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
+export const asJsonIfObject = (value: unknown): unknown =>
+  typeof value === 'object' && value !== null ? JSON.stringify(value) : value;

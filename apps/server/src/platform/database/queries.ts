@@ -1,0 +1,56 @@
+import { id, type Page, type PageQuery } from '@brickbid/domain/contract';
+import type { Bounds } from '@brickbid/domain/geo';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
+import { badField } from '../refusal';
+
+export const badCursor = () =>
+  badField('cursor', { reason: 'bad_cursor', message: 'The cursor must be a next_cursor from this list.' });
+
+/** Cuts a page from rows that were read with one to spare. */
+export function toPage<Row>(rows: Row[], limit: number, cursorOf: (row: Row) => string): Page<Row> {
+  const items = rows.slice(0, limit);
+  const last = items.at(-1);
+  return { items, next_cursor: rows.length > limit && last !== undefined ? cursorOf(last) : null };
+}
+
+/** A page in the order of an id column, which is the order of creation. The query must select that column. */
+export async function pageById<Database, From extends keyof Database, Row>(
+  query: SelectQueryBuilder<Database, From, Row>,
+  column: StringReference<Database, From>,
+  { limit, cursor }: PageQuery,
+  direction: 'asc' | 'desc' = 'desc',
+): Promise<Page<Row>> {
+  if (cursor !== undefined && !id.safeParse(cursor).success) throw badCursor();
+  const rest = cursor ? query.where(sql.ref(column), direction === 'desc' ? '<' : '>', cursor) : query;
+  const rows = await rest
+    .orderBy(sql.ref(column), direction)
+    .limit(limit + 1)
+    .execute();
+  const field = column.slice(column.indexOf('.') + 1) as keyof Row;
+  return toPage(rows, limit, (row) => String(row[field]));
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map(toItem), next_cursor: page.next_cursor };
+}
+
+export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, next_cursor: null });
+
+/** Matches typed text anywhere in a column, whatever its case; `%` and `_` mean themselves. */
+export function containing(column: Expression<unknown>, typed: string): Expression<SqlBool> {
+  const pattern = `%${typed.replace(/[!%_]/g, '!$&')}%`;
+  return sql`lower(${column}) like lower(${pattern}) escape '!'`;
+}
+
+export function inside(bounds: Bounds, latColumn: string, lngColumn: string): Expression<SqlBool> {
+  const [lat, lng] = [sql.ref(latColumn), sql.ref(lngColumn)];
+  const joiner = sql.raw(bounds.west <= bounds.east ? 'and' : 'or');
+  return sql`${lat} between ${bounds.south} and ${bounds.north}
+    and (${lng} >= ${bounds.west} ${joiner} ${lng} <= ${bounds.east})`;
+}
+
+export function inBatches<T>(items: T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
+    items.slice(at * size, (at + 1) * size),
+  );
+}

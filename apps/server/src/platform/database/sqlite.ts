@@ -1,0 +1,116 @@
+import Database from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { asJsonIfObject, errorCode, type Engine } from './engine';
+import type { Tables } from './tables';
+
+const DECODERS: Record<string, ((stored: unknown) => unknown) | undefined> = {
+  boolean: (stored) => stored === 1,
+  json_text: (stored): unknown => JSON.parse(stored as string),
+};
+
+const encode = (values: readonly unknown[]) =>
+  values.map((value) => (typeof value === 'boolean' ? Number(value) : asJsonIfObject(value)));
+
+/** A statement that turns booleans and JSON, which SQLite lacks, back by each column's declared type. */
+function typedStatement(statement: Database.Statement): SqliteStatement {
+  const columns = statement.reader ? statement.raw().columns() : [];
+  const names = columns.map((column) => column.name);
+  const decoders = columns.map((column) => DECODERS[column.type?.toLowerCase() ?? '']);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+
+  const toRow = (values: unknown) => {
+    const row: Record<string, unknown> = { ...blank };
+    names.forEach((name, index) => {
+      const stored = (values as unknown[])[index];
+      const decode = decoders[index];
+      row[name] = decode && stored !== null ? decode(stored) : stored;
+    });
+    return row;
+  };
+
+  return {
+    reader: statement.reader,
+    all: (values) => statement.all(encode(values)).map(toRow),
+    run: (values) => statement.run(encode(values)),
+    *iterate(values) {
+      for (const stored of statement.iterate(encode(values))) yield toRow(stored);
+    },
+  };
+}
+
+function withStatementCache(file: Database.Database): SqliteDatabase {
+  const statements = new LRUCache<string, SqliteStatement>({
+    maxSize: 500_000,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => typedStatement(file.prepare(sql)),
+  });
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+  };
+}
+
+/** Takes the write lock at the start, so that a transaction never fails halfway for want of it. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** Migrating inside a transaction makes it atomic, and keeps a second process out meanwhile. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function openSqlite(path: string): Engine {
+  const file = new Database(path);
+  for (const pragma of [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'foreign_keys = ON',
+    'secure_delete = ON',
+  ]) {
+    file.pragma(pragma);
+  }
+  // The built-in one knows only ASCII.
+  file.function('lower', { deterministic: true }, (text: string | null) => text?.toLowerCase() ?? null);
+
+  const db = new Kysely<Tables>({
+    dialect: {
+      createDriver: () => new ImmediateDriver({ database: withStatementCache(file) }),
+      createAdapter: () => new TransactionalAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (kysely) => new SqliteIntrospector(kysely),
+    },
+  });
+
+  return {
+    name: 'sqlite',
+    db,
+    columnTypes: { id: 'text', instant: 'text', date: 'text', json: 'json_text' },
+    transaction: (work) => db.transaction().execute(work),
+    // One writer at a time holds every row, and one process hears every signal.
+    locked: (query) => query,
+    broadcast: () => Promise.resolve(),
+    listen: () => Promise.resolve(),
+    isListening: () => true,
+    isOutage: (error) => /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/.test(errorCode(error)),
+    close: () => db.destroy(),
+  };
+}

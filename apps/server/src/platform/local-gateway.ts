@@ -1,0 +1,37 @@
+import { PAYMENT_TIMEOUT } from '@brickbid/domain/lifecycle';
+import { after, msBetween, SECOND } from '@brickbid/domain/time';
+import type { Clock } from './clock';
+import type { Db } from './database/engine';
+import type { LedgerRow } from './database/tables';
+import type { PaymentGateway, Transfer } from './gateway';
+
+const SLOW_ANSWER = PAYMENT_TIMEOUT + 2 * SECOND;
+
+/** Moves no money. Like a real processor, it keeps its own durable record, apart from our payments. */
+export function localGateway(db: Db, clock: Clock): PaymentGateway {
+  const record = ({ key, order_id, amount_minor }: Transfer, outcome: LedgerRow['outcome'], delay = 0) =>
+    db
+      .insertInto('gateway_ledger')
+      .values({ key, order_id, amount_minor, outcome, answer_at: after(clock.now(), delay) })
+      .onConflict((clash) => clash.column('key').doUpdateSet({ key }))
+      .returning(['outcome', 'answer_at'])
+      .executeTakeFirstOrThrow();
+
+  return {
+    test: true,
+    async charge(transfer, method) {
+      const slow = method === 'test_slow';
+      const entry = await record(
+        transfer,
+        method === 'test_decline' ? 'declined' : 'charged',
+        slow ? SLOW_ANSWER : 0,
+      );
+      const wait = Math.min(msBetween(clock.now(), entry.answer_at), SLOW_ANSWER);
+      if (slow && wait > 0) await clock.timer(wait).rung;
+      return entry.outcome === 'charged' ? 'succeeded' : 'declined';
+    },
+    async refund(transfer) {
+      await record(transfer, 'refunded');
+    },
+  };
+}

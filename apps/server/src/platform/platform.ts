@@ -1,0 +1,102 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Instant } from '@brickbid/domain/time';
+import type { FastifyBaseLogger } from 'fastify';
+import { Clock } from './clock';
+import type { Db, Engine } from './database/engine';
+import { openDatabase } from './database/open';
+import type { PaymentGateway } from './gateway';
+import { localGateway } from './local-gateway';
+import { cacheMarketSettings, type MarketSettings } from './market-settings';
+import { PhotoFiles } from './photo-files';
+import type { Settings } from './settings';
+import type { Signal } from './signals';
+import { createTokens, loadSecret, type Tokens } from './tokens';
+
+/** One view of the market: where to read, and the time and settings to judge by. */
+export interface Scope {
+  db: Db;
+  now: Instant;
+  market: MarketSettings;
+}
+
+/** A transaction. Always pass it down: on SQLite the platform's own handle waits for it to end. */
+export interface Tx extends Scope {
+  /** Holds the rows that a query selects until the commit. Lock an order, then a person, then a product. */
+  locked: Engine['locked'];
+  /** Sent after the commit, and not at all without one. */
+  signal: (signal: Signal) => void;
+}
+
+export interface Platform {
+  settings: Settings;
+  engine: Engine;
+  db: Db;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  tokens: Tokens;
+  photoFiles: PhotoFiles;
+  gateway: PaymentGateway;
+  scope: () => Promise<Scope>;
+  /** `work` is run again after a deadlock, so it must touch nothing but `tx`. */
+  transact: <T>(work: (tx: Tx) => Promise<T>) => Promise<T>;
+  onSignal: (listener: (signal: Signal) => void) => void;
+}
+
+export interface Substitutes {
+  secret?: string;
+  gateway?: (local: PaymentGateway) => PaymentGateway;
+}
+
+export async function openPlatform(
+  settings: Settings,
+  log: FastifyBaseLogger,
+  substitutes: Substitutes = {},
+): Promise<Platform> {
+  const photoDir = join(settings.dataDir, 'photos');
+  await mkdir(photoDir, { recursive: true, mode: 0o700 });
+  const tokens = createTokens(substitutes.secret ?? (await loadSecret(settings.dataDir)));
+  const engine = await openDatabase(settings);
+  const { db } = engine;
+  const clock = new Clock();
+  const market = cacheMarketSettings(db);
+  const gateway = localGateway(db, clock);
+
+  const listeners: ((signal: Signal) => void)[] = [];
+  const deliver = (signal: Signal) => {
+    if (signal.type === 'market_changed' || signal.type === 'signals_lost') market.forget();
+    for (const listener of listeners) listener(signal);
+  };
+  await engine.listen(deliver);
+
+  return {
+    settings,
+    engine,
+    db,
+    clock,
+    log,
+    tokens,
+    photoFiles: new PhotoFiles(photoDir),
+    gateway: substitutes.gateway?.(gateway) ?? gateway,
+    scope: async () => ({ db, market: await market.read(), now: clock.now() }),
+    onSignal: (listener) => listeners.push(listener),
+
+    async transact(work) {
+      const marketSettings = await market.read();
+      const { result, signals } = await engine.transaction(async (transaction) => {
+        const signals: Signal[] = [];
+        const result = await work({
+          db: transaction,
+          now: clock.now(),
+          market: marketSettings,
+          locked: engine.locked,
+          signal: (signal) => signals.push(signal),
+        });
+        if (signals.length > 0) await engine.broadcast(transaction, signals);
+        return { result, signals };
+      });
+      signals.forEach(deliver);
+      return result;
+    },
+  };
+}
