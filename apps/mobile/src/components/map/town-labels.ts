@@ -5,7 +5,7 @@ import { CONTROLS, type Pixel, type Size } from './layout';
 import { markerBox } from './marker-art';
 import type { MapMarker } from './types';
 
-export const TOWNS_CREDIT = 'Towns: GeoNames, CC BY 4.0';
+export const TOWNS_CREDIT = '© GeoNames, CC BY 4.0';
 /** From a town's dot to its name. */
 export const TOWN_NAME_GAP = 7;
 

@@ -12,7 +12,7 @@ function createMap(element: HTMLElement): L.Map {
   const map = L.map(element, {
     center: [0, 0],
     zoom: 1,
-    minZoom: 0,
+    minZoom: 0.5,
     maxZoom: 18,
     trackResize: false,
     renderer: L.svg({ padding: OVERDRAW }),

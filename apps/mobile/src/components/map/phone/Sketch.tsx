@@ -63,8 +63,7 @@ export function Sketch({ size, projection, markers, route, straightLine, circle 
           <Fragment key={index}>
             <Circle cx={x} cy={y} r={isCity ? 3.5 : 2.5} fill={colors.muted} />
             <Text
-              x={[x + NAME_PLACES[side].x]}
-              y={[y + NAME_PLACES[side].y]}
+              transform={`translate(${x + NAME_PLACES[side].x} ${y + NAME_PLACES[side].y})`}
               textAnchor={NAME_PLACES[side].anchor}
               fontFamily={fontFamily}
               fontSize={fontSize.caption}
