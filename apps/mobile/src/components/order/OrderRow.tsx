@@ -1,0 +1,65 @@
+import { formatDate } from '@brickbid/domain/calendar';
+import type { Order } from '@brickbid/domain/contract';
+import { isClosed } from '@brickbid/domain/lifecycle';
+import { formatMoney, type MoneyStyle } from '@brickbid/domain/money';
+import { countOf, formatNumber } from '@brickbid/domain/numbers';
+import { XStack, YStack } from '@tamagui/stacks';
+import type { Href } from 'expo-router';
+import { useMarket } from '@/services/market';
+import { size } from '@/styles/tokens';
+import { Tappable } from '../button/Tappable';
+import { Divider } from '../card/Card';
+import { Tag } from '../feedback/Tag';
+import { Icon } from '../icon/Icon';
+import { ProductPicture } from '../product/ProductPicture';
+import { Body, Caption, Muted, Price } from '../text/Text';
+import { StatusTag } from './StatusTag';
+
+/** What the row's amount stands for, where it is not simply the total. */
+function amountNote(order: Order, style: MoneyStyle): string | undefined {
+  if (order.refunded_minor > 0) return `${formatMoney(order.refunded_minor, style)} refunded`;
+  if (order.due_minor > 0) return 'Payment due';
+  if (isClosed(order.status) && order.charged_minor === 0) return 'Not charged';
+  if (order.total_minor === null) return 'plus delivery';
+}
+
+export function OrderRow({ order, href }: { order: Order; href: Href }) {
+  const market = useMarket();
+  const note = amountNote(order, market);
+  const place = order.job_reference ?? order.site_address ?? order.site_town;
+  return (
+    <Tappable
+      href={href}
+      gap="$md"
+      padding="$lg"
+      borderRadius="$panel"
+      backgroundColor="$card"
+      pressStyle={{ backgroundColor: '$pressed' }}
+    >
+      <XStack alignItems="center" gap="$md">
+        <ProductPicture url={order.product.image_url} size={size.thumbnail} />
+        <YStack flex={1} gap="$xxs">
+          <Body bold numberOfLines={2}>
+            {order.product.name}
+          </Body>
+          <Muted>
+            {formatNumber(order.quantity, market)} for {formatDate(order.wanted_date, market)}
+          </Muted>
+          <Caption numberOfLines={1}>{[order.reference, place].filter(Boolean).join(' · ')}</Caption>
+        </YStack>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </XStack>
+      <Divider />
+      <XStack flexWrap="wrap" alignItems="center" gap="$sm">
+        <StatusTag status={order.status} />
+        {order.status === 'awaiting_bids' && order.bid_count > 0 && (
+          <Tag tone="warning">{countOf(order.bid_count, 'bid')}</Tag>
+        )}
+        <YStack flexGrow={1} alignItems="flex-end" maxWidth="100%">
+          <Price>{formatMoney(order.total_minor ?? order.subtotal_minor, market)}</Price>
+          {note && <Caption>{note}</Caption>}
+        </YStack>
+      </XStack>
+    </Tappable>
+  );
+}

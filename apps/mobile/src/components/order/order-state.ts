@@ -1,0 +1,13 @@
+import type { OrderDetail } from '@brickbid/domain/contract';
+import { isClosed } from '@brickbid/domain/lifecycle';
+import type { OrderState } from '@brickbid/domain/order-rules';
+
+/** The order as the domain's rules take it, so that the app works out amounts exactly as the server will. */
+export function stateOf(order: OrderDetail): OrderState {
+  return {
+    ...order,
+    bricks_paid: order.events.some((event) => event.to_status === 'confirmed'),
+    closed_at: order.events.find((event) => isClosed(event.to_status))?.at ?? null,
+    reviewed: order.review !== null,
+  };
+}
