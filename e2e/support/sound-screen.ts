@@ -41,24 +41,24 @@ async function findViolations(): Promise<string[]> {
   );
 }
 
+export async function findFaults(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return [...(await page.evaluate(findViolations)), ...(await page.evaluate(findOverflow))];
+}
+
 /**
  * Checks the screen as it stands for accessibility and overflow, on a small phone, a phone and a desktop.
  * With SCREENSHOTS set to a folder, saves `<name>-<width>.png` there.
  */
 export async function expectSoundScreen(page: Page, name = new URL(page.url()).pathname.slice(1)) {
   const original = page.viewportSize();
-  await page.evaluate(axe.source);
   await page.evaluate(() => document.fonts.ready);
 
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    const findFaults = async () => [
-      ...(await page.evaluate(findViolations)),
-      ...(await page.evaluate(findOverflow)),
-    ];
     try {
       // Polled, since a screen in mid-transition is faint and out of place.
-      await expect.poll(findFaults, { message: `${name} at ${viewport.width} px` }).toEqual([]);
+      await expect.poll(() => findFaults(page), { message: `${name} at ${viewport.width} px` }).toEqual([]);
     } finally {
       const folder = process.env.SCREENSHOTS;
       const file = `${name.replace(/\W+/g, '-')}-${viewport.width}.png`;
