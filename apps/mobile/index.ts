@@ -1,2 +1,3 @@
 import '@/polyfills';
 import 'expo-router/entry';
+import '@/first-load';

@@ -128,7 +128,7 @@ describe('the profile', () => {
     await openApp('/profile/password', client);
     await fill({ 'Current password': 'not the password', 'New password': 'another password' });
     await press('Change password');
-    await screen.findByText(/password is wrong/i);
+    await screen.findByText('That is not your password.');
     await fill({ 'Current password': PASSWORD });
     await press('Change password');
     await screen.findByText('Password changed');

@@ -12,9 +12,12 @@ export const keys = {
   unreadCount: ['notifications', 'unread'],
 
   products: ['products'],
-  productList: (filters: object = {}) => ['products', 'list', filters],
+  heldCatalogue: ['held-catalogue'],
+  catalogueCheck: ['products', 'catalogue'],
+  firstProducts: ['products', 'first'],
   operatorProducts: (filters: object = {}) => ['products', 'operator', filters],
   product: (id: string) => ['products', 'one', id],
+  productToEdit: (id: string) => ['products', 'edit', id],
   quote: (request: object) => ['products', 'quote', request],
 
   /** The lists that can change when any order does. */

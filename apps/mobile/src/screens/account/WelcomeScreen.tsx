@@ -33,7 +33,7 @@ export function WelcomeScreen() {
   }
 
   return (
-    <EntryFrame title="Welcome to BrickBid" lead="Order bricks and choose the best delivery bid.">
+    <EntryFrame title="Welcome to BrickBid" lead="Order bricks. Truckers bid to deliver.">
       {demo && <DemoRoles />}
       <FormikProvider value={form}>
         <EmailField />

@@ -4,11 +4,14 @@ import type { PropsWithChildren } from 'react';
 import { Image } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Muted, Title } from '@/components/text/Text';
+import { space } from '@/styles/tokens';
 import { Pitch } from './Pitch';
+import { Wall } from './Wall';
 
 const LOGO = require('../../../../assets/logo.png');
 const LOGO_SIZE = 64;
 const FORM_WIDTH = 380;
+const COURSES = ['    *#', '#  ###', '######'];
 
 interface EntryFrameProps extends PropsWithChildren {
   title: string;
@@ -35,6 +38,11 @@ export function EntryFrame({ title, lead, children }: EntryFrameProps) {
           </YStack>
         </View>
       </XStack>
+      {!roomy && (
+        <View marginHorizontal={-space.lg} marginBottom={-space.xl}>
+          <Wall courses={COURSES} />
+        </View>
+      )}
     </Screen>
   );
 }

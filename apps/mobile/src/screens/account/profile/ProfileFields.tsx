@@ -18,7 +18,7 @@ export function ContactFields() {
         label="Phone"
         inputMode="tel"
         autoComplete="tel"
-        hint="Shared only for a delivery that you are part of"
+        hint="Shared only for your deliveries"
       />
       <FormTextField
         name="company"

@@ -1,0 +1,2 @@
+// A phone has all its code on board; only browsers download it in parts.
+export {};

@@ -1,0 +1,24 @@
+import { onAccountChange } from '@/stores/session';
+// Imported here, the sign-in form is part of the first download and needs no other.
+import '../app/(guest)/welcome';
+import '../app/_layout';
+
+declare global {
+  /** How Metro fetches a lazy chunk. */
+  var __loadBundleAsync: (path: string) => Promise<void>;
+}
+
+const AFTER_FIRST_SCREEN_MS = 1000;
+
+// Only an export has this: the code that the other routes share, which each of them needs first.
+const sharedCode = document.querySelector<HTMLDataElement>('#shared-code')?.value;
+
+if (sharedCode) {
+  const load = globalThis.__loadBundleAsync;
+  globalThis.__loadBundleAsync = (path) => load(sharedCode).then(() => load(path));
+  // Either download is tried again when it is next needed.
+  setTimeout(() => load(sharedCode).catch(() => {}), AFTER_FIRST_SCREEN_MS);
+  onAccountChange((session) => {
+    if (session) navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
+  });
+}
