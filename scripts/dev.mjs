@@ -8,7 +8,7 @@ await install();
 const { concurrently } = await import('concurrently');
 const { createProxyServer } = await import('httpxy');
 
-const port = Number(process.env.PORT ?? 8080);
+const port = Number(process.env.PORT ?? 3000);
 const serverPort = port + 1;
 const metroPort = port + 2;
 

@@ -12,7 +12,7 @@ async function lanAddress() {
 }
 
 function startServer(host) {
-  const port = process.env.PORT ?? '8080';
+  const port = process.env.PORT ?? '3000';
   const args = process.argv.length > 2 ? process.argv.slice(2) : ['demo'];
   const server = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts', ...args], {
     cwd: ROOT,

@@ -1,8 +1,8 @@
-import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import * as esbuild from 'esbuild';
 import { licencesFor } from './licences.mjs';
-import { inRoot, ROOT } from './run.mjs';
+import { readJson, ROOT } from './run.mjs';
 
 /** Bundled CommonJS packages still call require() for Node's own modules. */
 const BANNER = `#!/usr/bin/env node
@@ -15,7 +15,7 @@ export async function bundleServer(file) {
   const oldChunks = (await readdir(folder)).filter((name) => name.endsWith('.js'));
   await Promise.all(oldChunks.map((name) => rm(join(folder, name))));
 
-  const { dependencies } = JSON.parse(await readFile(inRoot('package.json'), 'utf8'));
+  const { dependencies } = readJson('package.json');
   const { metafile } = await esbuild.build({
     absWorkingDir: ROOT,
     entryPoints: { [basename(file, '.js')]: 'apps/server/src/main.ts' },

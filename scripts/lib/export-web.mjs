@@ -2,7 +2,8 @@ import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { npm } from './run.mjs';
+import { licencesFor } from './licences.mjs';
+import { npm, readJson } from './run.mjs';
 
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico|txt)$/;
 
@@ -12,6 +13,14 @@ async function precompress(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+/** Metro doesn't list what it bundled, so every package that it could have is credited. */
+function shippablePackages() {
+  const packages = Object.entries(readJson('package-lock.json').packages);
+  return packages
+    .filter(([, { dev, optional, devOptional, link }]) => !(dev || optional || devOptional || link))
+    .map(([path]) => path);
+}
+
 export async function exportWeb(folder) {
   await rm(folder, { recursive: true, force: true });
   await npm(['run', '--silent', 'export:web', '-w', '@brickbid/mobile', '--', '--output-dir', folder]);
@@ -19,4 +28,5 @@ export async function exportWeb(folder) {
   await Promise.all(
     names.filter((name) => COMPRESSIBLE.test(name)).map((name) => precompress(join(folder, name))),
   );
+  await writeFile(join(folder, 'LICENCES.txt'), licencesFor(shippablePackages()));
 }

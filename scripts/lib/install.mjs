@@ -1,7 +1,5 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { announce, fail, inRoot, npm } from './run.mjs';
-
-const readJson = (path) => JSON.parse(readFileSync(inRoot(path), 'utf8'));
+import { existsSync } from 'node:fs';
+import { announce, fail, inRoot, npm, readJson } from './run.mjs';
 
 /** npm writes this last, listing what it has installed. */
 const INSTALLED = 'node_modules/.package-lock.json';

@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { inRoot } from './run.mjs';
+import { inRoot, readJson } from './run.mjs';
 
 const PACKAGE_FOLDER = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
 function licenceOf(folder) {
-  const { name, version, license } = JSON.parse(readFileSync(inRoot(folder, 'package.json'), 'utf8'));
+  const { name, version, license } = readJson(folder, 'package.json');
   const texts = readdirSync(inRoot(folder), { withFileTypes: true })
     .filter((entry) => entry.isFile() && /^(licen[cs]e|notice|copying)/i.test(entry.name))
     .map((entry) => readFileSync(inRoot(folder, entry.name), 'utf8').trim());

@@ -1,10 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 export const ROOT = resolve(import.meta.dirname, '../..');
 
 export const inRoot = (...parts) => join(ROOT, ...parts);
+
+export const readJson = (...parts) => JSON.parse(readFileSync(inRoot(...parts), 'utf8'));
 
 /** Progress goes to standard error, which leaves standard output to the command that was asked for. */
 export const announce = (message) => console.error(`• ${message}`);
