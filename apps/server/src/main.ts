@@ -22,6 +22,10 @@ withStorageOptions(withServingOptions(program.command('serve')))
   )
   .action(async (options: ServingOptions & StorageOptions) => (await import('./cli/serve')).serve(options));
 
+withServingOptions(program.command('demo'))
+  .description('run a throwaway market with sample bricks and simulated truckers')
+  .action(async (options: ServingOptions) => (await import('./cli/demo')).demo(options));
+
 withStorageOptions(program.command('operator').description('manage operators').command('add <email>'))
   .description('make an operator; the password comes from a prompt or standard input')
   .action(async (email: string, options: StorageOptions) =>
