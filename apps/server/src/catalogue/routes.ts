@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import {
   IdParams,
   NewProduct,
@@ -9,6 +10,7 @@ import {
   StockChange,
 } from '@brickbid/domain/contract';
 import { ROLES } from '@brickbid/domain/vocabulary';
+import { z } from 'zod';
 import { containing, pageById, wholeList } from '../platform/database/queries';
 import { forRoles, type Routes } from '../platform/http/api';
 import { changeProduct, createProduct, listProducts, readProduct, selectOnSale } from './products';
@@ -33,9 +35,21 @@ export const catalogueRoutes: Routes = (api, platform) => {
     '/catalogue',
     {
       config: forEveryRole,
-      schema: { summary: 'Every active product, for searching offline', response: products },
+      schema: {
+        summary: 'Every active product, for searching offline',
+        description:
+          'The ETag is `W/"<version>"`. Sent as If-None-Match, it gets 304 while nothing has changed.',
+        response: { 200: pageOf(Product).extend({ version: z.string() }), 304: z.null() },
+      },
     },
-    async () => wholeList(await selectOnSale(db).execute()),
+    async ({ headers }, reply) => {
+      const onSale = await selectOnSale(db).execute();
+      // Taken from the rows themselves, so that no change of stock or price can go unnoticed.
+      const version = hash('sha256', JSON.stringify(onSale), 'base64url');
+      reply.header('etag', `W/"${version}"`);
+      if (headers['if-none-match']?.includes(`"${version}"`)) return reply.code(304).send(null);
+      return { ...wholeList(onSale), version };
+    },
   );
 
   api.get(
