@@ -37,8 +37,8 @@ export const keys = {
   job: (id: string) => ['order', id, 'job'],
   tracking: (id: string) => ['order', id, 'tracking'],
   threads: (id: string) => ['order', id, 'threads'],
-  thread: (id: string, truckerId: string) => ['order', id, 'threads', truckerId, 'about'],
   messages: (id: string, truckerId: string) => ['order', id, 'threads', truckerId, 'messages'],
+  proof: (url: string) => ['proof', url],
 
   truckers: ['truckers'],
   trucker: (id: string) => ['truckers', 'one', id],

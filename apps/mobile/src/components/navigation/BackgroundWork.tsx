@@ -1,4 +1,5 @@
 import { useLiveUpdates } from '@/services/live-updates';
+import { useOutboxDelivery } from '@/services/outbox';
 import { useDeviceRegistration } from '@/services/push';
 import type { Session } from '@/stores/session';
 
@@ -6,5 +7,6 @@ import type { Session } from '@/stores/session';
 export function BackgroundWork({ session }: { session: Session }) {
   useLiveUpdates(session);
   useDeviceRegistration();
+  useOutboxDelivery(session);
   return null;
 }

@@ -1,0 +1,1 @@
+export { TruckerScreen as default } from '@/screens/reviews/TruckerScreen';
