@@ -1,3 +1,4 @@
+import { DEMO_PASSWORD } from '@brickbid/domain/vocabulary';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { FormikProvider, useFormik } from 'formik';
@@ -10,11 +11,13 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { Screen } from '@/components/layout/Screen';
 import { Muted } from '@/components/text/Text';
 import { changePassword } from '@/services/auth';
+import { useMarket } from '@/services/market';
 import { passwordChangeSchema } from '@/validators/account';
 import { submitWith } from '@/validators/submit';
 import { PasswordField } from './entry/CredentialFields';
 
 export function PasswordScreen() {
+  const { demo } = useMarket();
   const change = useMutation({ mutationFn: changePassword });
   const form = useFormik({
     initialValues: { current_password: '', password: '' },
@@ -42,6 +45,7 @@ export function PasswordScreen() {
               label="Current password"
               password
               autoComplete="current-password"
+              hint={demo ? `Sample accounts use ${DEMO_PASSWORD}` : undefined}
             />
             <PasswordField label="New password" isNew />
           </Card>
