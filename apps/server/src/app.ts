@@ -29,7 +29,9 @@ import { serializerCompiler, validatorCompiler } from './platform/http/schemas';
 import { serveWebApp } from './platform/http/web-app';
 import type { Platform } from './platform/platform';
 import type { Sweep } from './platform/sweeps';
+import { cleanUpSweep } from './privacy/clean-up';
 import { privacyRoutes } from './privacy/routes';
+import { deletionSweep } from './privacy/watch';
 import { MAX_FRAME_BYTES, socketRoutes } from './realtime/routes';
 
 const ROUTES: Routes[] = [
@@ -53,7 +55,14 @@ const ROUTES: Routes[] = [
   socketRoutes,
 ];
 
-export const SWEEPS: Sweep[] = [orderTimerSweep, paymentSweep, photoSweep, sessionSweep];
+export const SWEEPS: Sweep[] = [
+  orderTimerSweep,
+  paymentSweep,
+  photoSweep,
+  sessionSweep,
+  deletionSweep,
+  cleanUpSweep,
+];
 
 /** Puts the API, the socket and the web app on one Fastify instance. */
 export async function assembleApp(

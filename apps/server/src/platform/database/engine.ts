@@ -31,6 +31,8 @@ export interface Engine {
   isListening: () => boolean;
   /** Whether an error means that storage is full or away, and a later try may work. */
   isOutage: (error: unknown) => boolean;
+  /** Rids the database's files of erased bytes, or throws. PostgreSQL's files are not ours to rewrite. */
+  scrub?: () => Promise<void>;
   close: () => Promise<void>;
 }
 

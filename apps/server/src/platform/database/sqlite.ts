@@ -78,6 +78,28 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** A checkpoint that another process's reader holds up says so only in its result. */
+function emptyTheLog(file: Database.Database): void {
+  const patience = file.pragma('busy_timeout', { simple: true }) as number;
+  // Waiting for that reader would stop this whole process.
+  file.pragma('busy_timeout = 0');
+  try {
+    if (file.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) !== 0) {
+      throw new Error('Another process is reading the database');
+    }
+  } finally {
+    file.pragma(`busy_timeout = ${patience}`);
+  }
+}
+
+/** `secure_delete` misses the copies that moving rows between pages leaves, so the file is rewritten. */
+function scrub(file: Database.Database): void {
+  // Tried first too, so that the long step isn't spent while a backup would make it useless.
+  emptyTheLog(file);
+  file.exec('vacuum');
+  emptyTheLog(file);
+}
+
 export function openSqlite(path: string): Engine {
   const file = new Database(path);
   for (const pragma of [
@@ -111,6 +133,8 @@ export function openSqlite(path: string): Engine {
     listen: () => Promise.resolve(),
     isListening: () => true,
     isOutage: (error) => /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/.test(errorCode(error)),
+    // Taking the one connection waits for any open transaction.
+    scrub: () => db.connection().execute(() => Promise.resolve(scrub(file))),
     close: () => db.destroy(),
   };
 }

@@ -1,5 +1,5 @@
 import type { BidStatus } from '@brickbid/domain/bids';
-import type { Dispute, OrderedProduct, Payment, Yard } from '@brickbid/domain/contract';
+import type { DataCount, Dispute, OrderedProduct, Payment, Yard } from '@brickbid/domain/contract';
 import type { OrderStatus } from '@brickbid/domain/lifecycle';
 import type { NotificationKind, NotificationTopic } from '@brickbid/domain/notifications';
 import type { Instant, LocalDate } from '@brickbid/domain/time';
@@ -31,6 +31,19 @@ export interface UserRow {
   deleted_at: Instant | null;
 }
 
+/** The progress of a deletion request, and then its record. Its dates are on the user's row. */
+export interface DeletionRow {
+  user_id: string;
+  /** As last seen, so that operators hear when that ends. */
+  blocked: boolean;
+  reminded: boolean;
+  erased: DataCount[] | null;
+  /** The operator who completed it; null when a restore did. */
+  completer_id: string | null;
+  /** True from the erasure's commit until the data folder is clean too. */
+  clean_up_owed: boolean;
+}
+
 export interface TruckerRow {
   user_id: string;
   vehicle_type: string;
@@ -42,6 +55,8 @@ export interface TruckerRow {
   available: boolean;
   approval: Approval;
   rejection_reason: string | null;
+  /** The operator who last approved or rejected, and so wrote the reason. */
+  decider_id: string | null;
   stars_total: number;
   rating_count: number;
   completed_jobs: number;
@@ -260,6 +275,7 @@ export interface NotificationRow {
 export interface Tables {
   market: MarketRow;
   users: UserRow;
+  deletions: DeletionRow;
   truckers: TruckerRow;
   sessions: SessionRow;
   access_codes: AccessCodeRow;

@@ -30,6 +30,16 @@ const statements = ({ id, instant, date, json }: ColumnTypes) => `
   create index users_by_deletion on users (deleted_at, deletion_requested_at, id)
     where deletion_requested_at is not null;
 
+  create table deletions (
+    user_id ${id} primary key references users (id),
+    blocked boolean not null,
+    reminded boolean not null,
+    erased ${json},
+    completer_id ${id} references users (id),
+    clean_up_owed boolean not null
+  );
+  create index deletions_to_clean_up on deletions (clean_up_owed);
+
   create table truckers (
     user_id ${id} primary key references users (id),
     vehicle_type text not null,
@@ -41,6 +51,7 @@ const statements = ({ id, instant, date, json }: ColumnTypes) => `
     available boolean not null,
     approval text not null,
     rejection_reason text,
+    decider_id ${id} references users (id),
     stars_total integer not null,
     rating_count integer not null,
     completed_jobs integer not null,
@@ -48,6 +59,7 @@ const statements = ({ id, instant, date, json }: ColumnTypes) => `
   );
   create index truckers_by_base on truckers (approval, available, base_lat, base_lng, radius_km, user_id);
   create index truckers_by_approval on truckers (approval, user_id);
+  create index truckers_by_decider on truckers (decider_id);
 
   create table sessions (
     id ${id} primary key,
@@ -168,6 +180,7 @@ const statements = ({ id, instant, date, json }: ColumnTypes) => `
     at ${instant} not null,
     primary key (order_id, id)
   );
+  create index cancellations_by_actor on status_events (actor_id) where to_status = 'cancelled';
 
   create table bids (
     id ${id} primary key,
@@ -251,6 +264,7 @@ const statements = ({ id, instant, date, json }: ColumnTypes) => `
   );
   create index disputes_by_order on disputes (order_id);
   create index disputes_by_reporter on disputes (reporter_id);
+  create index disputes_by_closer on disputes (closer_id);
   create index disputes_by_status on disputes (status, id);
 
   create table threads (

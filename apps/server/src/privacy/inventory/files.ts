@@ -1,0 +1,21 @@
+import { photoSweep } from '../../photos/photos';
+import type { Platform } from '../../platform/platform';
+import { addToErasedList, ERASED_LIST } from '../erased-list';
+
+interface FileStore {
+  personal: boolean;
+  /** Runs after an erasure has committed, and again until it has once succeeded. */
+  afterErasure?: (platform: Platform, userIds: string[]) => Promise<void> | undefined;
+}
+
+/** Everything in the data folder, in the order in which it is cleaned up. */
+export const FILE_STORES: Record<string, FileStore> = {
+  secret: { personal: false },
+  [ERASED_LIST]: {
+    personal: false,
+    afterErasure: ({ settings }, userIds) => addToErasedList(settings.dataDir, userIds),
+  },
+  // Exported and discarded through their rows.
+  photos: { personal: true, afterErasure: photoSweep.run },
+  'brickbid.sqlite': { personal: true, afterErasure: ({ engine }) => engine.scrub?.() },
+};
