@@ -17,8 +17,9 @@ if (sharedCode) {
   const load = globalThis.__loadBundleAsync;
   globalThis.__loadBundleAsync = (path) => load(sharedCode).then(() => load(path));
   // Either download is tried again when it is next needed.
-  setTimeout(() => load(sharedCode).catch(() => {}), AFTER_FIRST_SCREEN_MS);
+  setTimeout(() => void load(sharedCode).catch(() => {}), AFTER_FIRST_SCREEN_MS);
   onAccountChange((session) => {
-    if (session) navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
+    // Browsers offer service workers only over HTTPS and on localhost.
+    if (session && isSecureContext) navigator.serviceWorker.register('/service-worker.js').catch(() => {});
   });
 }

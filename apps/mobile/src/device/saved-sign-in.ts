@@ -6,7 +6,7 @@ const KEY = 'sign-in';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export async function loadSignIn(): Promise<SavedSignIn | null> {
-  return JSON.parse((await SecureStore.getItemAsync(KEY, OPTIONS)) ?? 'null');
+  return JSON.parse((await SecureStore.getItemAsync(KEY, OPTIONS)) ?? 'null') as SavedSignIn | null;
 }
 
 export function saveSignIn(saved: SavedSignIn | null): Promise<void> {

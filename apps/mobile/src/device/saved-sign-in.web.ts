@@ -2,14 +2,15 @@ import type { SavedSignIn } from '@/stores/session';
 
 const KEY = 'sign-in';
 
-export async function loadSignIn(): Promise<SavedSignIn | null> {
-  return JSON.parse(localStorage.getItem(KEY) ?? 'null');
+export function loadSignIn(): Promise<SavedSignIn | null> {
+  return Promise.resolve(JSON.parse(localStorage.getItem(KEY) ?? 'null') as SavedSignIn | null);
 }
 
 /** Keeps only who is signed in. The refresh token is a cookie that scripts can't read. */
-export async function saveSignIn(saved: SavedSignIn | null): Promise<void> {
+export function saveSignIn(saved: SavedSignIn | null): Promise<void> {
   if (saved) localStorage.setItem(KEY, JSON.stringify({ account: saved.account }));
   else localStorage.removeItem(KEY);
+  return Promise.resolve();
 }
 
 /** Reports a sign-in or sign-out in another tab. */

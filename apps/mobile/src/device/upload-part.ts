@@ -1,4 +1,4 @@
 /** A local picture as a multipart field. React Native's FormData reads the file itself, given its address. */
-export async function uploadPart(uri: string): Promise<Blob> {
-  return { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob;
+export function uploadPart(uri: string): Promise<Blob> {
+  return Promise.resolve({ uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
 }

@@ -4,7 +4,9 @@ import { ApiError } from './api-error';
 import { send } from './http';
 import { accessToken } from './tokens';
 
-async function call<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+type Request = Omit<AxiosRequestConfig, 'headers'> & { headers?: Record<string, string> };
+
+async function call<Reply>(request: Request): Promise<Reply> {
   const session = currentSession();
   if (!session) return send(request);
 
@@ -26,13 +28,12 @@ async function call<Reply>(request: AxiosRequestConfig): Promise<Reply> {
 
 const write =
   (method: Method) =>
-  <Reply>(url: string, data?: unknown, config?: AxiosRequestConfig) =>
+  <Reply>(url: string, data?: unknown, config?: Request) =>
     call<Reply>({ ...config, method, url, data });
 
 /** Calls the API as the signed-in account. Needs no React tree. Every failure is an `ApiError`. */
 export const api = {
-  get: <Reply>(url: string, params?: object, config?: AxiosRequestConfig) =>
-    call<Reply>({ ...config, url, params }),
+  get: <Reply>(url: string, params?: object, config?: Request) => call<Reply>({ ...config, url, params }),
   post: write('POST'),
   put: write('PUT'),
   patch: write('PATCH'),

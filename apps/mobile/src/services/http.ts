@@ -12,7 +12,8 @@ export const API_PATH = '/api/v1';
 
 /** Turns a path on the server, such as a photo's `url`, into a full address. */
 export function absoluteUrl(path: string): string {
-  const origin: string = inBrowser ? location.origin : Constants.expoConfig?.extra?.apiUrl;
+  const origin = inBrowser ? location.origin : (Constants.expoConfig?.extra?.apiUrl as string | undefined);
+  if (!origin) throw new Error("Set BRICKBID_API_URL to the server's address when building for phones");
   return origin.replace(/\/$/, '') + path;
 }
 

@@ -29,9 +29,8 @@ function changedBy(frame: Frame): QueryKey[] {
     case 'location':
       return [keys.tracking(frame.data.order_id)];
     case 'bid_new':
-      return aboutOrder(frame.data.order_id);
     case 'status_changed':
-      return [...aboutOrder(frame.data.order_id), keys.deletion];
+      return [...aboutOrder(frame.data.order_id), keys.deletion, keys.truckers];
     case 'notification':
       return [keys.notifications, ...changedWith(frame.data)];
   }

@@ -60,7 +60,7 @@ export function keepConnected(session: Session): () => void {
       };
       socket.onmessage = ({ data }) => {
         if (!live) return;
-        const frame: Frame = JSON.parse(data);
+        const frame = JSON.parse(data as string) as Frame;
         if (frame.type === 'ready') failures = 0;
         listeners.forEach((listener) => listener(frame));
       };

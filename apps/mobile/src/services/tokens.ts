@@ -93,7 +93,7 @@ export function restoreSession(): Promise<void> {
   return (restoration ??= followSavedSignIn()
     .catch(endSession)
     .then(() => {
-      watchSignIn(followSavedSignIn);
+      watchSignIn(() => void followSavedSignIn());
       onConnectionChange((online) => online && void finishSignOut());
       void finishSignOut();
     }));

@@ -1,5 +1,6 @@
 import { useMedia, View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
+import { useQueryClient } from '@tanstack/react-query';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '@/services/notifications';
@@ -15,6 +16,7 @@ const TABS_THAT_ALWAYS_FIT = 5;
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const standing = useSession(({ session }) => standingOf(session));
+  const client = useQueryClient();
   const unread = useUnreadCount();
   const insets = useSafeAreaInsets();
   const tabs = TABS.filter(({ route }) => mayOpen(route, standing) && state.routeNames.includes(route));
@@ -49,7 +51,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               paddingTop="$sm"
               paddingBottom={6}
               outlineOffset={-2}
-              onPress={() => navigation.navigate(tab.route)}
+              onPress={() => {
+                navigation.navigate(tab.route);
+                void client.invalidateQueries({ queryKey: tab.shows }, { cancelRefetch: false });
+              }}
             >
               <Icon
                 name={active ? tab.activeIcon : tab.icon}

@@ -1,14 +1,14 @@
 import { useMedia, View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import type { PropsWithChildren } from 'react';
-import { Image } from 'react-native';
+import { Image, type ImageSourcePropType } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Muted, Title } from '@/components/text/Text';
 import { space } from '@/styles/tokens';
 import { Pitch } from './Pitch';
 import { Wall } from './Wall';
 
-const LOGO = require('../../../../assets/logo.png');
+const LOGO = require('../../../../assets/logo.png') as ImageSourcePropType;
 const LOGO_SIZE = 64;
 const FORM_WIDTH = 380;
 const COURSES = ['    *#', '#  ###', '######'];
