@@ -24,7 +24,11 @@ export interface OrderState {
   delivered_at: Instant | null;
   closed_at: Instant | null;
   reviewed: boolean;
+  site_address: string | null;
 }
+
+/** Its client has been erased. Nothing may be written on it again, since any words could name them. */
+export const isErased = (order: OrderState): boolean => order.site_address === null;
 
 export const balanceOf = (order: OrderState): number => order.charged_minor - order.refunded_minor;
 
@@ -107,7 +111,7 @@ export function mayDo(action: OrderAction, party: Party, order: OrderState, now:
     case 'review':
       return party === 'client' && order.delivered_at !== null && !order.reviewed;
     case 'report':
-      return party !== 'operator' && order.bricks_paid && inAftercare(order, now);
+      return party !== 'operator' && order.bricks_paid && inAftercare(order, now) && !isErased(order);
     case 'refund':
       return party === 'operator' && balanceOf(order) > 0;
     default:

@@ -6,7 +6,7 @@ import { mapPage, pageById } from '../platform/database/queries';
 import type { Tx } from '../platform/platform';
 import { notFound } from '../platform/refusal';
 import { lockTrucker, toTruckerProfile } from './truckers';
-import { toUser } from './users';
+import { lockUser, toUser } from './users';
 import { isHidden } from './visibility';
 
 /** Those who have waited longest come first; the other lists start with the newest. */
@@ -25,12 +25,18 @@ export async function decideApproval(
   tx: Tx,
   truckerId: string,
   { approval, reason }: ApprovalDecision,
+  operatorId?: string,
 ): Promise<void> {
+  if (operatorId) await lockUser(tx, operatorId);
   const trucker = await lockTrucker(tx, truckerId);
   if (isHidden(trucker)) throw notFound('trucker');
   await tx.db
     .updateTable('truckers')
-    .set({ approval, rejection_reason: approval === 'rejected' ? (reason ?? null) : null })
+    .set({
+      approval,
+      rejection_reason: approval === 'rejected' ? (reason ?? null) : null,
+      decider_id: operatorId,
+    })
     .where('user_id', '=', truckerId)
     .execute();
   if (approval === trucker.approval) return;

@@ -38,6 +38,7 @@ export async function issueSetupCode(db: Db): Promise<string | undefined> {
     .selectFrom('users')
     .select('id')
     .where('role', '=', 'operator')
+    .where('deleted_at', 'is', null)
     .executeTakeFirst();
   return operator ? undefined : (await issueCode(db, null, 6)).code;
 }

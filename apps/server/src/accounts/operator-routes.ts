@@ -40,9 +40,9 @@ export const accountOperatorRoutes: Routes = (api, platform) => {
         response: { 200: TruckerProfile },
       },
     },
-    ({ params, body }) =>
+    ({ caller, params, body }) =>
       platform.transact(async (tx) => {
-        await decideApproval(tx, params.user_id, body);
+        await decideApproval(tx, params.user_id, body, caller.id);
         return toTruckerProfile(await readTrucker(tx.db, params.user_id));
       }),
   );

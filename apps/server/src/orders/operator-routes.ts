@@ -6,6 +6,8 @@ import {
   Order,
   pageOf,
 } from '@brickbid/domain/contract';
+import { isErased } from '@brickbid/domain/order-rules';
+import { lockUser } from '../accounts/users';
 import { forRoles, type Routes } from '../platform/http/api';
 import { actOnOrder } from './act';
 import { cancelOrder } from './cancel';
@@ -40,8 +42,9 @@ export const orderOperatorRoutes: Routes = (api, platform) => {
     },
     ({ caller, params, body }) =>
       actOnOrder(platform, caller, params.id, async (change, party) => {
+        await lockUser(change.tx, caller.id);
         await cancelOrder(change, party, caller.id);
-        change.order.cancel_reason = body.reason;
+        if (!isErased(change.order)) change.order.cancel_reason = body.reason;
       }),
   );
 };

@@ -4,6 +4,7 @@ import { API_PREFIX } from '../platform/http/api';
 import { newId } from '../platform/ids';
 import type { PictureWidth } from '../platform/photo-files';
 import type { Platform, Tx } from '../platform/platform';
+import { notSignedIn } from '../platform/refusal';
 import { sweepEach, type Sweep } from '../platform/sweeps';
 import { cleanPhoto, resized } from './images';
 
@@ -27,6 +28,14 @@ export async function storePhoto(platform: Platform, uploaderId: string, upload:
     })
     .execute();
   await platform.photoFiles.write(id, jpeg);
+
+  // An upload can outlast its uploader's erasure, which then knew nothing of it.
+  const uploader = platform.db.selectFrom('users').select('deleted_at').where('id', '=', uploaderId);
+  if ((await platform.engine.locked(uploader).executeTakeFirstOrThrow()).deleted_at) {
+    await platform.photoFiles.remove(id);
+    await platform.db.deleteFrom('photos').where('id', '=', id).execute();
+    throw notSignedIn();
+  }
   return { id, url: photoUrl(id) };
 }
 

@@ -1,5 +1,6 @@
 import type { Step } from '@brickbid/domain/contract';
 import { MOVES, type Party } from '@brickbid/domain/lifecycle';
+import { isErased } from '@brickbid/domain/order-rules';
 import { claimAsProof } from '../../photos/photos';
 import { badField, forbidden } from '../../platform/refusal';
 import type { OrderChange } from '../lifecycle/change';
@@ -12,7 +13,8 @@ export async function takeStep(change: OrderChange, party: Party, actorId: strin
   await applyMove(change, step, actorId);
 
   if (step === 'arrived') order.arrived_at = tx.now;
-  if (step === 'delivered') {
+  if (step === 'delivered') order.delivered_at = tx.now;
+  if (step === 'delivered' && !isErased(order)) {
     if (!photo_id || !(await claimAsProof(tx, photo_id, actorId, order.id))) {
       throw badField('photo_id', {
         reason: 'proof_required',
@@ -20,6 +22,5 @@ export async function takeStep(change: OrderChange, party: Party, actorId: strin
       });
     }
     order.proof_photo_id = photo_id;
-    order.delivered_at = tx.now;
   }
 }

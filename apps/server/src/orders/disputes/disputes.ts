@@ -1,6 +1,6 @@
 import type { Dispute, DisputeClosing } from '@brickbid/domain/contract';
 import type { Party } from '@brickbid/domain/lifecycle';
-import { mayDo } from '@brickbid/domain/order-rules';
+import { isErased, mayDo } from '@brickbid/domain/order-rules';
 import { lockUser } from '../../accounts/users';
 import { notifyOperators } from '../../notifications/notify';
 import type { Db } from '../../platform/database/engine';
@@ -29,7 +29,9 @@ export async function openDispute(
 ): Promise<Dispute> {
   const { tx, order } = change;
   if (party === 'operator' || !mayDo('report', party, order, tx.now)) {
-    const message = 'A problem can be reported on a paid order, until 7 days after delivery.';
+    const message = isErased(order)
+      ? "The client's account has been deleted, so nothing more can be written on this order."
+      : 'A problem can be reported on a paid order, until 7 days after delivery.';
     throw conflict({ reason: 'cannot_report', message });
   }
   await lockUser(tx, reporterId);
@@ -58,7 +60,9 @@ export async function closeDispute(
   closing: DisputeClosing,
 ) {
   const { tx } = change;
-  const { note, refund_minor = 0 } = closing;
+  const { refund_minor = 0 } = closing;
+  const note = isErased(change.order) ? null : closing.note;
+  await lockUser(tx, operatorId);
   const closed = await tx.db
     .updateTable('disputes')
     .set({ status: 'closed', note, refund_minor, closer_id: operatorId, closed_at: tx.now })

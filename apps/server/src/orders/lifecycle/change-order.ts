@@ -1,8 +1,8 @@
-import { overdueMove, timerOf } from '@brickbid/domain/order-rules';
+import { isErased, overdueMove, timerOf } from '@brickbid/domain/order-rules';
 import { SECOND } from '@brickbid/domain/time';
 import { notify } from '../../notifications/notify';
 import type { OrderRow } from '../../platform/database/tables';
-import type { Platform, Tx } from '../../platform/platform';
+import type { Platform } from '../../platform/platform';
 import { found } from '../../platform/refusal';
 import { sweepEach, type Sweep } from '../../platform/sweeps';
 import { sendRefund } from '../payments/refunds';
@@ -43,7 +43,7 @@ async function save({ tx, order, events, notices }: OrderChange, before: OrderRo
       if (to) tx.signal({ type: 'status_changed', to, order_id: order.id, status: order.status });
     }
   }
-  await notify(tx, notices);
+  await notify(tx, isErased(order) ? notices.filter(({ to }) => to !== order.client_id) : notices);
 }
 
 /** The one way to change an order: status, events, stock, money and notifications commit together. */
@@ -52,7 +52,7 @@ export async function changeOrder<T>(
   orderId: string,
   work: (change: OrderChange) => Promise<T>,
 ): Promise<T> {
-  const { result, refunds } = await platform.transact(async (tx: Tx) => {
+  const { result, refunds } = await platform.transact(async (tx) => {
     const query = tx.db.selectFrom('orders').selectAll().where('id', '=', orderId);
     const before = found(await tx.locked(query).executeTakeFirst(), 'order');
     const change: OrderChange = { tx, order: { ...before }, events: [], notices: [], refunds: [] };

@@ -1,6 +1,7 @@
 import { PAYMENT_TIMEOUT } from '@brickbid/domain/lifecycle';
 import { formatMoney } from '@brickbid/domain/money';
-import { balanceOf } from '@brickbid/domain/order-rules';
+import { balanceOf, isErased } from '@brickbid/domain/order-rules';
+import { lockUser } from '../../accounts/users';
 import type { PaymentRow } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
 import { conflict } from '../../platform/refusal';
@@ -21,7 +22,12 @@ export async function promiseRefund(
     throw conflict({ reason: 'refund_too_large', message }, { refundable_minor: balance });
   }
 
-  const refund = await recordIntent(change, { ...details, kind: 'refund' });
+  if (details.author_id) await lockUser(tx, details.author_id);
+  const refund = await recordIntent(change, {
+    ...details,
+    ...(isErased(order) && { reason: null }),
+    kind: 'refund',
+  });
   order.refunded_minor += amount_minor;
   if (amount_minor === balance) {
     await tx.db

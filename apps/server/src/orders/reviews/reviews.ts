@@ -7,7 +7,7 @@ import type { Db } from '../../platform/database/engine';
 import { mapPage, pageById } from '../../platform/database/queries';
 import type { ReviewRow } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { conflict } from '../../platform/refusal';
+import { badField, conflict } from '../../platform/refusal';
 import { tell, type OrderChange } from '../lifecycle/change';
 import { applyMove, wrongStatus } from '../lifecycle/moves';
 
@@ -23,6 +23,10 @@ export async function reviewOrder(
   if (!trucker_id || !mayDo('review', 'client', order, tx.now)) throw wrongStatus(order);
   await lockUser(tx, client_id);
   const trucker = await lockTrucker(tx, trucker_id);
+  if (trucker.deleted_at && text) {
+    const message = "This trucker's account has been deleted, so only stars can be left.";
+    throw badField('text', { reason: 'trucker_deleted', message });
+  }
   if (order.status === 'delivered') await applyMove(change, 'received', client_id);
 
   const review = { id: newId(), order_id: order.id, client_id, trucker_id, stars, text, at: tx.now };
@@ -33,7 +37,7 @@ export async function reviewOrder(
     .where('user_id', '=', trucker_id)
     .execute();
   order.reviewed = true;
-  tell(change, trucker_id, 'review_received', { stars });
+  if (!trucker.deleted_at) tell(change, trucker_id, 'review_received', { stars });
   return review;
 }
 
