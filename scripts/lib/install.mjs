@@ -23,5 +23,5 @@ export async function install() {
   checkNodeVersion();
   if (matchesLockfile()) return;
   announce('Installing packages. The first time takes a few minutes.');
-  await npm(['ci', '--include=dev', '--include=optional', '--ignore-scripts=false']);
+  await npm(['ci', '--include=dev', '--include=optional', '--ignore-scripts=false', '--loglevel=error']);
 }
