@@ -13,6 +13,10 @@ export const formatSize = (brick: BrickSize): string => `${sidesOf(brick).join('
 export const formatStrength = (mpa: number, style: NumberStyle): string =>
   `${formatNumber(mpa, style, 2)} MPa`;
 
+/** A load in tonnes, to the nearest 10 kg, or finer for one that would show as next to nothing. */
+export const formatTonnes = (kg: number, style: NumberStyle): string =>
+  `${formatNumber(kg / 1000, style, kg < 100 ? 4 : 2)} t`;
+
 /** What the bricks in a square metre of one skin cost, with standard joints and no waste. */
 export function costPerM2Minor(brick: BrickFace & { unit_price_minor: number }): number {
   const laidMm2 = (brick.length_mm + STANDARD_JOINT_MM) * (brick.height_mm + STANDARD_JOINT_MM);

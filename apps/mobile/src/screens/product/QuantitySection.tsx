@@ -1,0 +1,38 @@
+import type { Product } from '@brickbid/domain/contract';
+import { formatNumber } from '@brickbid/domain/numbers';
+import { weightKg } from '@brickbid/domain/pricing';
+import { formatTonnes, wallAreaM2 } from '@brickbid/domain/product-facts';
+import { Divider } from '@/components/card/Card';
+import { Section } from '@/components/card/Section';
+import { FactRow } from '@/components/list/FactRow';
+import { FACTS } from '@/components/product/facts';
+import { QuantityField } from '@/components/product/QuantityField';
+import { useMarket } from '@/services/market';
+
+interface QuantitySectionProps {
+  product: Product;
+  typed: string;
+  quantity: number | undefined;
+  onChange: (typed: string) => void;
+}
+
+export function QuantitySection({ product, typed, quantity, onChange }: QuantitySectionProps) {
+  const market = useMarket();
+  return (
+    <Section title="Quantity">
+      <QuantityField product={product} value={typed} onChange={onChange} />
+      <Divider />
+      <FactRow
+        label="Total weight"
+        value={quantity ? formatTonnes(weightKg(quantity, product.weight_kg), market) : '–'}
+      />
+      <FactRow
+        label="Wall area, one skin"
+        value={quantity ? `${formatNumber(wallAreaM2(product, quantity), market, 1)} m²` : '–'}
+      />
+      {[FACTS.minOrder, FACTS.stock].map(({ label, text }) => (
+        <FactRow key={label} label={label} value={text(product, market)} />
+      ))}
+    </Section>
+  );
+}

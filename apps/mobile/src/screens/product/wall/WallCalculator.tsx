@@ -1,0 +1,71 @@
+import { XStack } from '@tamagui/stacks';
+import { memo, type PropsWithChildren } from 'react';
+import { Button } from '@/components/button/Button';
+import { Divider } from '@/components/card/Card';
+import { Section } from '@/components/card/Section';
+import { Notice } from '@/components/feedback/Notice';
+import { Chip } from '@/components/input/Chip';
+import { addSurface, clearWall, MAX_SURFACES, type SurfaceKind } from '@/stores/wall';
+import { SurfaceFields } from './SurfaceFields';
+import { useWall } from './useWall';
+import { WallOptions } from './WallOptions';
+
+const NOUNS = { walls: 'Wall', openings: 'Opening' };
+
+const AddChip = memo(function AddChip({ kind, full }: { kind: SurfaceKind; full: boolean }) {
+  return (
+    <Chip
+      icon="add"
+      aria-label={`Add ${NOUNS[kind].toLowerCase()}`}
+      disabled={full}
+      onPress={() => addSurface(kind)}
+    >
+      {NOUNS[kind]}
+    </Chip>
+  );
+});
+
+/** Edits the builder's wall. The children show what it comes to. */
+export function WallCalculator({ children }: PropsWithChildren) {
+  const { draft, problem } = useWall();
+  const started = [...draft.walls, ...draft.openings].some((each) => each.length || each.height || each.area);
+
+  const fieldsOf = (kind: SurfaceKind) =>
+    draft[kind].map((surface, at, all) => (
+      <SurfaceFields
+        key={surface.key}
+        kind={kind}
+        name={all.length > 1 ? `${NOUNS[kind]} ${at + 1}` : NOUNS[kind]}
+        draft={surface}
+        unit={draft.unit}
+        removable={kind === 'openings' || all.length > 1}
+      />
+    ));
+
+  return (
+    <Section title="Wall calculator">
+      {fieldsOf('walls')}
+      {fieldsOf('openings')}
+      <XStack flexWrap="wrap" gap="$sm">
+        <AddChip kind="walls" full={draft.walls.length >= MAX_SURFACES} />
+        <AddChip kind="openings" full={draft.openings.length >= MAX_SURFACES} />
+        {started && (
+          <Button
+            small
+            variant="quiet"
+            aria-label="Clear the wall"
+            marginLeft="auto"
+            marginRight={-12}
+            onPress={clearWall}
+          >
+            Clear
+          </Button>
+        )}
+      </XStack>
+      <Divider />
+      <WallOptions />
+      {problem && <Notice tone="danger">{problem}</Notice>}
+      {children}
+    </Section>
+  );
+}

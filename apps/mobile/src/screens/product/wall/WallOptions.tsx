@@ -1,0 +1,94 @@
+import { formatNumber } from '@brickbid/domain/numbers';
+import type { LengthUnit } from '@brickbid/domain/wall';
+import { XStack, YStack } from '@tamagui/stacks';
+import { useState } from 'react';
+import { Tappable } from '@/components/button/Tappable';
+import { Icon } from '@/components/icon/Icon';
+import { SegmentedControl } from '@/components/input/SegmentedControl';
+import { Caption, Small } from '@/components/text/Text';
+import { useMarket } from '@/services/market';
+import { changeWall } from '@/stores/wall';
+import { MeasureField } from './MeasureField';
+import { useWall } from './useWall';
+
+const SKINS = [
+  { value: 1, label: 'One skin' },
+  { value: 2, label: 'Two skins' },
+];
+
+const UNITS: { value: LengthUnit; label: string }[] = [
+  { value: 'm', label: 'Metres' },
+  { value: 'ft', label: 'Feet' },
+];
+
+/** The settings that few walls change, folded into a line that states them. */
+export function WallOptions() {
+  const market = useMarket();
+  const { draft, joint, waste } = useWall();
+  const [opened, setOpened] = useState(false);
+  const mistyped = Boolean(joint.error ?? waste.error);
+  const open = opened || mistyped;
+
+  const summary = [
+    SKINS.find(({ value }) => value === draft.skins)?.label,
+    `${formatNumber(joint.value ?? 0, market, 1)}\u00a0mm joints`,
+    `${formatNumber(waste.value ?? 0, market, 1)}%\u00a0waste`,
+    draft.unit === 'm' ? 'metres' : 'feet',
+  ].join(' · ');
+
+  return (
+    <YStack gap="$md">
+      <Tappable
+        aria-expanded={open}
+        flexDirection="row"
+        alignItems="center"
+        gap="$sm"
+        minHeight="$target"
+        marginVertical={-6}
+        borderRadius="$control"
+        onPress={() => setOpened(!open)}
+      >
+        <Icon name="options-outline" color="brandText" />
+        <Small flex={1}>{summary}</Small>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} color="brandText" />
+      </Tappable>
+      {open && (
+        <>
+          <YStack gap={6}>
+            <SegmentedControl
+              label="Skins"
+              options={SKINS}
+              value={draft.skins}
+              onChange={(skins) => changeWall({ skins })}
+            />
+            <Caption>A skin is one layer of bricks. Tall garden walls and cavity walls have two.</Caption>
+          </YStack>
+          <XStack flexWrap="wrap" gap="$md">
+            <MeasureField
+              label="Joint"
+              suffix="mm"
+              placeholder="0"
+              measure={joint}
+              value={draft.joint_mm}
+              onChangeText={(joint_mm) => changeWall({ joint_mm })}
+            />
+            <MeasureField
+              label="Waste"
+              suffix="%"
+              placeholder="0"
+              measure={waste}
+              value={draft.waste_percent}
+              onChangeText={(waste_percent) => changeWall({ waste_percent })}
+            />
+          </XStack>
+          <SegmentedControl
+            label="Units"
+            options={UNITS}
+            value={draft.unit}
+            onChange={(unit) => changeWall({ unit })}
+          />
+        </>
+      )}
+    </YStack>
+  );
+}
