@@ -20,6 +20,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.brand },
     // The device caches orders and addresses, which must not outlive a deletion in a cloud backup.
     allowBackup: false,
+    // The location task is delivered as a persisted job, which Android refuses without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', lang: 'en', favicon: './assets/favicon.png' },

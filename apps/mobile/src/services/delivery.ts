@@ -1,13 +1,9 @@
 import type { ActionableOrder, Step } from '@brickbid/domain/contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { api } from './api';
-import { rereadOrder } from './query-client';
+import { useOrderMutation } from './orders';
 
-/** Takes a step of the delivery. It stays pending until the order has been read again, whatever the answer. */
-export function useStep(orderId: string) {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (step: Step) => api.post<ActionableOrder>(`/orders/${orderId}/steps`, step),
-    onSettled: (_order, error) => (error?.offline ? undefined : rereadOrder(client, orderId)),
-  });
-}
+export const postStep = (orderId: string, step: Step) =>
+  api.post<ActionableOrder>(`/orders/${orderId}/steps`, step);
+
+export const useStep = (orderId: string) =>
+  useOrderMutation(orderId, (step: Step) => postStep(orderId, step));

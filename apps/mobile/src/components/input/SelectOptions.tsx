@@ -1,6 +1,8 @@
 import { View } from '@tamagui/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList } from 'react-native';
+
+import { size } from '@/styles/tokens';
 
 import { Tappable } from '../button/Tappable';
 import { EmptyState } from '../feedback/EmptyState';
@@ -12,6 +14,7 @@ import { SearchField } from './SearchField';
 const MOST_WITHOUT_SEARCH = 8;
 /** Fixed while searching, so that the sheet doesn't jump with each letter. */
 const SEARCHED_HEIGHT = 420;
+const ROWS_AT_FIRST = 50;
 
 /** So that "sao paulo" finds "America/São_Paulo". */
 const searchable = (text: string) =>
@@ -25,6 +28,13 @@ export function SelectOptions<Value>({ label, options, value, onChange }: Choice
   const hasSearch = options.length > MOST_WITHOUT_SEARCH;
   const wanted = searchable(search);
   const matches = options.filter((option) => searchable(option.label).includes(wanted));
+  const list = useRef<FlatList>(null);
+
+  function showChosen() {
+    const row = matches.findIndex((option) => option.value === value);
+    if (row < 3 || row >= ROWS_AT_FIRST) return;
+    list.current?.scrollToOffset({ offset: (row - 2.5) * size.control, animated: false });
+  }
 
   return (
     <View flexShrink={1} height={hasSearch ? SEARCHED_HEIGHT : undefined} paddingBottom="$sm">
@@ -42,7 +52,9 @@ export function SelectOptions<Value>({ label, options, value, onChange }: Choice
           data={matches}
           keyExtractor={(option) => String(option.value)}
           keyboardShouldPersistTaps="handled"
-          initialNumToRender={50}
+          initialNumToRender={ROWS_AT_FIRST}
+          ref={list}
+          onLayout={showChosen}
           renderItem={({ item }) => (
             <Tappable
               role="radio"

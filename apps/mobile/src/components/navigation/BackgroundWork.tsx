@@ -1,4 +1,5 @@
 import { useLiveUpdates } from '@/services/live-updates';
+import { useLocationSharing } from '@/services/location-sharing';
 import { useOutboxDelivery } from '@/services/outbox';
 import { useDeviceRegistration } from '@/services/push';
 import type { Session } from '@/stores/session';
@@ -8,5 +9,6 @@ export function BackgroundWork({ session }: { session: Session }) {
   useLiveUpdates(session);
   useDeviceRegistration();
   useOutboxDelivery(session);
+  useLocationSharing();
   return null;
 }

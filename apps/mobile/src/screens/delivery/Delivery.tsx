@@ -1,0 +1,59 @@
+import type { OrderDetail } from '@brickbid/domain/contract';
+import { formatMoney } from '@brickbid/domain/money';
+import { Section } from '@/components/card/Section';
+import { FactRow } from '@/components/list/FactRow';
+import { deliveryTime } from '@/components/order/DeliveryFacts';
+import { Rating } from '@/components/media/Rating';
+import { Body } from '@/components/text/Text';
+import { ThreadLinks } from '@/screens/chat/ThreadLinks';
+import { DisputeCard } from '@/screens/disputes/DisputeCard';
+import { LoadCard } from '@/screens/jobs/LoadCard';
+import { ProofPhoto } from '@/screens/tracking/ProofPhoto';
+import { useMarket } from '@/services/market';
+import { CancelJob } from './CancelJob';
+import { Progress } from './Progress';
+import { ProofCard } from './ProofCard';
+import { SharingNotice } from './SharingNotice';
+import { PickupCard, SiteCard } from './Stops';
+
+/** What the next step needs comes first. */
+export function Delivery({ order }: { order: OrderDetail }) {
+  const market = useMarket();
+  const { review, proof_photo_url: proofUrl } = order;
+  const inTransit = order.status === 'in_transit';
+
+  const load = (
+    <>
+      <LoadCard job={order}>
+        <FactRow label="Pickup slot" value={deliveryTime(order, market)} />
+        <FactRow total label="Your fee" value={formatMoney(order.delivery_fee_minor ?? 0, market)} />
+      </LoadCard>
+      <PickupCard order={order} />
+    </>
+  );
+
+  return (
+    <>
+      <Progress order={order} />
+      {inTransit && <SharingNotice orderId={order.id} />}
+      {order.actions.includes('delivered') && <ProofCard orderId={order.id} />}
+      {review && (
+        <Section title="The client's review">
+          <Rating average={review.stars} />
+          {review.text && <Body>{review.text}</Body>}
+        </Section>
+      )}
+      {proofUrl && (
+        <Section title="Proof photo">
+          <ProofPhoto url={proofUrl} />
+        </Section>
+      )}
+      {!inTransit && load}
+      <SiteCard order={order} />
+      <ThreadLinks orderId={order.id} />
+      {inTransit && load}
+      <DisputeCard order={order} />
+      {order.actions.includes('cancel') && <CancelJob order={order} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { BOOKED_STATUSES } from '@brickbid/domain/lifecycle';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { Button } from '@/components/button/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryView } from '@/components/feedback/QueryView';
+import { Screen } from '@/components/layout/Screen';
+import { resumeSharing } from '@/services/location-sharing';
+import { useOrder } from '@/services/orders';
+import { dropProof } from '@/stores/proofs';
+import { Delivery } from './Delivery';
+import { StepButtons } from './StepButtons';
+import { TRUCKER_STEPS } from './steps';
+
+export function DeliveryScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useOrder(id);
+  const gone = Boolean(query.error?.refused);
+  const order = gone ? undefined : query.data;
+  const over = order !== undefined && !BOOKED_STATUSES.includes(order.status);
+
+  // For a Depart whose reply was lost, or that was tapped before signing in here. The cache alone is no proof.
+  const underWay = order?.status === 'in_transit' && query.isFetchedAfterMount;
+  useEffect(() => {
+    if (underWay) void resumeSharing(id);
+    if (over) dropProof(id);
+  }, [id, underWay, over]);
+
+  const hasStep = order && TRUCKER_STEPS.some((step) => order.actions.includes(step));
+  return (
+    <Screen
+      title={over || gone ? 'Delivery' : 'Active delivery'}
+      subtitle={order?.reference}
+      back="/schedule"
+      footer={hasStep && <StepButtons order={order} />}
+    >
+      {gone ? (
+        <EmptyState
+          icon="arrow-undo-outline"
+          title="This job is no longer yours"
+          message="You cancelled it, or the client didn't pay in time. My bids shows how it stands."
+        >
+          <Button onPress={() => router.dismissTo('/bids')}>See my bids</Button>
+        </EmptyState>
+      ) : (
+        <QueryView query={query}>{(loaded) => <Delivery order={loaded} />}</QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Button } from '@/components/button/Button';
+import { ButtonRow } from '@/components/button/ButtonRow';
+import { Section } from '@/components/card/Section';
+import { Notice } from '@/components/feedback/Notice';
+import { Picture } from '@/components/media/Picture';
+import { Muted } from '@/components/text/Text';
+import { takePhoto, type PhotoSource } from '@/device/camera';
+import { currentSession } from '@/stores/session';
+import { keepProof, useUnsentProof } from '@/stores/proofs';
+
+export function ProofCard({ orderId }: { orderId: string }) {
+  const photo = useUnsentProof(orderId);
+  const [problem, setProblem] = useState<string>();
+
+  async function attach(source: PhotoSource) {
+    const session = currentSession();
+    setProblem(undefined);
+    try {
+      const taken = await takePhoto(source);
+      if (taken && !session?.ended.aborted) keepProof(orderId, taken);
+    } catch (error) {
+      setProblem((error as Error).message);
+    }
+  }
+
+  return (
+    <Section title="Proof photo">
+      {photo && <Picture source={photo} alt="Your proof photo" fit="contain" height={200} />}
+      <Muted>
+        {photo
+          ? 'It stays on this device until Delivered has gone through.'
+          : 'Delivered needs a photo of the bricks on site.'}
+      </Muted>
+      {problem && <Notice tone="danger">{problem}</Notice>}
+      <ButtonRow>
+        <Button small variant="outline" icon="camera-outline" onPress={() => attach('camera')}>
+          {photo ? 'Retake photo' : 'Take photo'}
+        </Button>
+        <Button small variant="outline" icon="images-outline" onPress={() => attach('library')}>
+          Choose photo
+        </Button>
+      </ButtonRow>
+    </Section>
+  );
+}

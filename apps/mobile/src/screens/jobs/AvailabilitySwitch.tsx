@@ -1,0 +1,29 @@
+import { RowGroup } from '@/components/card/RowGroup';
+import { Notice } from '@/components/feedback/Notice';
+import { SwitchRow } from '@/components/input/SwitchRow';
+import { useMe, useUpdateMe } from '@/services/me';
+
+export function AvailabilitySwitch() {
+  const { trucker } = useMe();
+  const update = useUpdateMe();
+  const available = (update.isPending ? update.variables : { trucker }).trucker?.available ?? false;
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          padded
+          label="Available for jobs"
+          description={
+            available
+              ? 'You see new jobs and can bid on them.'
+              : "You get no new jobs, and your open bids can't be accepted. Accepted jobs go on."
+          }
+          checked={available}
+          onChange={(next) => update.mutate({ trucker: { available: next } })}
+        />
+      </RowGroup>
+      {update.error && <Notice tone="danger">{update.error.message}</Notice>}
+    </>
+  );
+}
