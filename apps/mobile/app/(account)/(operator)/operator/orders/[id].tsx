@@ -1,0 +1,1 @@
+export { OperatorOrderScreen as default } from '@/screens/operator/orders/OperatorOrderScreen';

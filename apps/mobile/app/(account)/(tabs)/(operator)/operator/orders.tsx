@@ -1,0 +1,1 @@
+export { OperatorOrdersScreen as default } from '@/screens/operator/orders/OperatorOrdersScreen';

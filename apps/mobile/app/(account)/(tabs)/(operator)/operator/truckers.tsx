@@ -1,0 +1,1 @@
+export { TruckersScreen as default } from '@/screens/operator/TruckersScreen';

@@ -1,0 +1,14 @@
+import { styled, View } from '@tamagui/core';
+import type { ReactNode } from 'react';
+
+const Half = styled(View, { gap: '$lg', $roomy: { flex: 1, minWidth: 0 } });
+
+/** Side by side where there is room, and one above the other on a phone. */
+export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
+  return (
+    <View gap="$lg" $roomy={{ flexDirection: 'row', alignItems: 'flex-start' }}>
+      <Half>{first}</Half>
+      <Half>{second}</Half>
+    </View>
+  );
+}
