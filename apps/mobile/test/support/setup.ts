@@ -35,8 +35,16 @@ console.error = (message, ...rest) => {
     reportError(message, ...rest);
 };
 
+/** A phone's socket reports an error by closing, where Node's throws unless someone listens. */
+class PhoneSocket extends WebSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => {});
+  }
+}
+
 beforeEach(() => {
-  globalThis.WebSocket = WebSocket;
+  globalThis.WebSocket = PhoneSocket;
 });
 
 afterEach(async () => {
