@@ -1,0 +1,2 @@
+// Browsers wake nothing; this twin keeps location sharing out of the first download.
+export {};
