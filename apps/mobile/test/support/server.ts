@@ -57,7 +57,7 @@ function listening(child) {
 }
 
 /** Runs the real server, as the stand-in, for the tests of one file, and points the app at it. */
-export function standIn() {
+export function standIn({ blank = false } = {}) {
   let child;
   const server = {
     anyone: caller(),
@@ -93,7 +93,7 @@ export function standIn() {
     for (const [role, access_token] of Object.entries(await server.anyone.get('/stand-in/tokens'))) {
       server[role] = await person({ access_token });
     }
-    await server.operator.patch('/operator/market', { currency: 'USD' });
+    if (!blank) await server.operator.patch('/operator/market', { currency: 'USD' });
   }, 120_000);
   afterAll(() => void child.kill());
 
