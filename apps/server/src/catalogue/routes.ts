@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import {
   IdParams,
   NewProduct,
@@ -13,6 +12,8 @@ import { ROLES } from '@brickbid/domain/vocabulary';
 import { z } from 'zod';
 import { containing, pageById, wholeList } from '../platform/database/queries';
 import { forRoles, type Routes } from '../platform/http/api';
+import { cachedReply } from '../platform/http/cached-reply';
+import { digest } from '../platform/ids';
 import { changeProduct, createProduct, listProducts, readProduct, selectOnSale } from './products';
 import { changeStock } from './stock';
 
@@ -28,7 +29,7 @@ export const catalogueRoutes: Routes = (api, platform) => {
       config: forEveryRole,
       schema: { summary: 'Active products, cheapest first', querystring: ProductQuery, response: products },
     },
-    ({ query }) => listProducts(db, query),
+    ({ query }, reply) => cachedReply(platform, reply, 'catalogue', () => listProducts(db, query)),
   );
 
   api.get(
@@ -42,14 +43,11 @@ export const catalogueRoutes: Routes = (api, platform) => {
         response: { 200: pageOf(Product).extend({ version: z.string() }), 304: z.null() },
       },
     },
-    async ({ headers }, reply) => {
-      const onSale = await selectOnSale(db).execute();
-      // Taken from the rows themselves, so that no change of stock or price can go unnoticed.
-      const version = hash('sha256', JSON.stringify(onSale), 'base64url');
-      reply.header('etag', `W/"${version}"`);
-      if (headers['if-none-match']?.includes(`"${version}"`)) return reply.code(304).send(null);
-      return { ...wholeList(onSale), version };
-    },
+    (_, reply) =>
+      cachedReply(platform, reply, 'catalogue', async () => {
+        const onSale = await selectOnSale(db).execute();
+        return { ...wholeList(onSale), version: digest(JSON.stringify(onSale)) };
+      }),
   );
 
   api.get(
@@ -58,7 +56,7 @@ export const catalogueRoutes: Routes = (api, platform) => {
       config: forEveryRole,
       schema: { summary: 'A product, active or not', params: IdParams, response: { 200: Product } },
     },
-    ({ params }) => readProduct(db, params.id),
+    ({ params }, reply) => cachedReply(platform, reply, 'catalogue', () => readProduct(db, params.id)),
   );
 
   api.get(

@@ -1,21 +1,11 @@
 import type { Product } from '@brickbid/domain/contract';
-import { formatNumber } from '@brickbid/domain/numbers';
 import { canBeOrdered } from '@brickbid/domain/product-facts';
-
-import { useMarket } from '@/services/market';
 
 import { Tag } from '../feedback/Tag';
 
 /** Says why a product can't be ordered, and nothing if it can. */
 export function AvailabilityTag({ product }: { product: Product }) {
-  const market = useMarket();
   if (canBeOrdered(product)) return null;
   if (!product.active) return <Tag>No longer on sale</Tag>;
-  return (
-    <Tag tone="warning">
-      {product.stock === 0
-        ? 'Out of stock'
-        : `Only ${formatNumber(product.stock, market)} left, under the minimum order`}
-    </Tag>
-  );
+  return <Tag tone="warning">{product.stock === 0 ? 'Out of stock' : 'Stock under minimum order'}</Tag>;
 }

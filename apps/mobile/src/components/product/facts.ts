@@ -58,4 +58,4 @@ export const FACTS = {
   stock: figure('In stock', (product) => product.stock, formatNumber, 'higher'),
 } satisfies Record<string, Fact>;
 
-export const PER_M2_BASIS = `Figures per m² are for one skin of wall with ${STANDARD_JOINT_MM} mm joints and no waste.`;
+export const PER_M2_BASIS = `Figures per m² are for one skin of wall with ${STANDARD_JOINT_MM}\u00a0mm joints and no waste.`;

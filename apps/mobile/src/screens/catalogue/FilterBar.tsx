@@ -61,7 +61,7 @@ export function FilterBar({ filters, onChange }: { filters: Filters; onChange: O
     <>
       <SearchField
         label="Search bricks"
-        placeholder="Name, type or size, as 215x65"
+        placeholder="Name, type or size (215x65)"
         value={filters.search}
         onChangeText={(search) => onChange({ search })}
       />

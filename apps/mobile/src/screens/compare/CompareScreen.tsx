@@ -6,14 +6,14 @@ import { SkeletonRows } from '@/components/feedback/Skeleton';
 import { Chip } from '@/components/input/Chip';
 import { Screen } from '@/components/layout/Screen';
 import { Muted } from '@/components/text/Text';
-import { WallCalculator } from '../product/wall/WallCalculator';
+
 import { Changes } from './Changes';
 import { ColumnNames, ColumnPictures } from './Columns';
 import { FactTables } from './FactTables';
 import { OrderBar } from './OrderBar';
 import { ProductPicker } from './ProductPicker';
 import { useComparison } from './useComparison';
-import { WallTable } from './WallTable';
+import { WallPanel } from './WallPanel';
 
 export function CompareScreen() {
   const comparison = useComparison();
@@ -60,8 +60,7 @@ export function CompareScreen() {
           {chosen.length === 1 && (
             <Muted textAlign="center">Add another brick to see them side by side.</Muted>
           )}
-          <WallCalculator />
-          <WallTable products={products} />
+          <WallPanel products={products} />
           <FactTables
             products={products}
             onlyDifferences={comparison.onlyDifferences}

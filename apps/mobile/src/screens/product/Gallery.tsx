@@ -2,13 +2,14 @@ import type { Product } from '@brickbid/domain/contract';
 import { View } from '@tamagui/core';
 import { memo, useState } from 'react';
 import { Tappable } from '@/components/button/Tappable';
+import { Icon } from '@/components/icon/Icon';
 import { BrickPlaceholder } from '@/components/media/BrickPlaceholder';
 import { ProductPicture } from '@/components/product/ProductPicture';
 import { Caption } from '@/components/text/Text';
 import { PicturePager } from './PicturePager';
 import { PictureZoom } from './PictureZoom';
 
-const ASPECT = 3 / 2;
+const ASPECT = 4 / 3;
 
 export const Gallery = memo(function Gallery({ product: { name, image_urls } }: { product: Product }) {
   const [width, setWidth] = useState(0);
@@ -36,6 +37,9 @@ export const Gallery = memo(function Gallery({ product: { name, image_urls } }: 
               onPress={() => setEnlarged(url)}
             >
               <ProductPicture url={url} size={width} height={width / ASPECT} borderRadius={0} />
+              <View position="absolute" top="$md" right="$md">
+                <Icon name="expand-outline" />
+              </View>
             </Tappable>
           )}
         </PicturePager>

@@ -11,8 +11,6 @@ interface PicturePagerProps {
   children: (url: string, index: number) => ReactNode;
 }
 
-const ARROW = { position: 'absolute', top: '50%', marginTop: -22, backgroundColor: '$card' } as const;
-
 /** Pages that swipe, with arrows for a mouse or a keyboard. */
 export function PicturePager({ urls, width, children }: PicturePagerProps) {
   const pages = useRef<ScrollView>(null);
@@ -37,35 +35,20 @@ export function PicturePager({ urls, width, children }: PicturePagerProps) {
         ))}
       </ScrollView>
       {urls.length > 1 && (
-        <>
-          <IconButton
-            {...ARROW}
-            left="$sm"
-            icon="chevron-back"
-            label="Previous picture"
-            onPress={() => turn(-1)}
-          />
-          <IconButton
-            {...ARROW}
-            right="$sm"
-            icon="chevron-forward"
-            label="Next picture"
-            onPress={() => turn(1)}
-          />
-          <XStack
-            position="absolute"
-            right="$sm"
-            bottom="$sm"
-            paddingHorizontal="$sm"
-            paddingVertical="$xxs"
-            borderRadius="$pill"
-            backgroundColor="$ink"
-          >
-            <Caption role="status" color="$card">
-              {current + 1} of {urls.length}
-            </Caption>
-          </XStack>
-        </>
+        <XStack
+          position="absolute"
+          right="$sm"
+          bottom="$sm"
+          alignItems="center"
+          borderRadius="$pill"
+          backgroundColor="$card"
+        >
+          <IconButton icon="chevron-back" label="Previous picture" onPress={() => turn(-1)} />
+          <Caption role="status" color="$ink">
+            {current + 1} of {urls.length}
+          </Caption>
+          <IconButton icon="chevron-forward" label="Next picture" onPress={() => turn(1)} />
+        </XStack>
       )}
     </YStack>
   );

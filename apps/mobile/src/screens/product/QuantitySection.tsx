@@ -27,7 +27,8 @@ export function QuantitySection({ product, typed, quantity, onChange }: Quantity
         value={quantity ? formatTonnes(weightKg(quantity, product.weight_kg), market) : '–'}
       />
       <FactRow
-        label="Wall area, one skin"
+        label="Wall area"
+        note="Laid in one skin, with no waste"
         value={quantity ? `${formatNumber(wallAreaM2(product, quantity), market, 1)} m²` : '–'}
       />
       {[FACTS.minOrder, FACTS.stock].map(({ label, text }) => (

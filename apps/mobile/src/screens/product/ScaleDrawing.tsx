@@ -1,5 +1,5 @@
 import { formatSize, type BrickSize } from '@brickbid/domain/product-facts';
-import { styled, View } from '@tamagui/core';
+import { styled, useMedia, View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import { Figure } from '@/components/media/Figure';
 import { Caption } from '@/components/text/Text';
@@ -43,7 +43,9 @@ function Rule({ width, height }: { width?: number; height?: number }) {
 
 /** The face and the end of a brick, to one scale, as on a builder's drawing. */
 export function ScaleDrawing({ brick }: { brick: BrickSize }) {
-  const scale = Math.min(ROOM.width / (brick.length_mm + brick.width_mm), ROOM.height / brick.height_mm);
+  const room = useMedia().roomy ? 1.25 : 1;
+  const scale =
+    room * Math.min(ROOM.width / (brick.length_mm + brick.width_mm), ROOM.height / brick.height_mm);
   const height = brick.height_mm * scale;
 
   const elevation = (name: string, acrossMm: number) => (
@@ -57,7 +59,7 @@ export function ScaleDrawing({ brick }: { brick: BrickSize }) {
 
   return (
     <Figure label={`Drawing to scale: ${formatSize(brick)}`} paddingVertical="$xs">
-      <XStack flexWrap="wrap" justifyContent="center" gap="$sm" $roomy={{ gap: '$lg' }}>
+      <XStack flexWrap="wrap" justifyContent="center" gap="$sm">
         {elevation('Face', brick.length_mm)}
         {elevation('End', brick.width_mm)}
         <YStack gap="$xs">

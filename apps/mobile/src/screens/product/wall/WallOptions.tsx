@@ -1,5 +1,5 @@
-import { formatNumber } from '@brickbid/domain/numbers';
-import type { LengthUnit } from '@brickbid/domain/wall';
+import { formatNumber, type NumberStyle } from '@brickbid/domain/numbers';
+import type { LengthUnit, WallPlan } from '@brickbid/domain/wall';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { Tappable } from '@/components/button/Tappable';
@@ -21,6 +21,16 @@ const UNITS: { value: LengthUnit; label: string }[] = [
   { value: 'ft', label: 'Feet' },
 ];
 
+export const describeOptions = (
+  plan: Pick<WallPlan, 'skins' | 'joint_mm' | 'waste_percent'>,
+  style: NumberStyle,
+) =>
+  [
+    SKINS.find(({ value }) => value === plan.skins)?.label,
+    `${formatNumber(plan.joint_mm, style, 1)}\u00a0mm joints`,
+    `${formatNumber(plan.waste_percent, style, 1)}%\u00a0waste`,
+  ].join(' · ');
+
 /** The settings that few walls change, folded into a line that states them. */
 export function WallOptions() {
   const market = useMarket();
@@ -29,12 +39,10 @@ export function WallOptions() {
   const mistyped = Boolean(joint.error ?? waste.error);
   const open = opened || mistyped;
 
-  const summary = [
-    SKINS.find(({ value }) => value === draft.skins)?.label,
-    `${formatNumber(joint.value ?? 0, market, 1)}\u00a0mm joints`,
-    `${formatNumber(waste.value ?? 0, market, 1)}%\u00a0waste`,
-    draft.unit === 'm' ? 'metres' : 'feet',
-  ].join(' · ');
+  const summary = describeOptions(
+    { skins: draft.skins, joint_mm: joint.value ?? 0, waste_percent: waste.value ?? 0 },
+    market,
+  );
 
   return (
     <YStack gap="$md">
