@@ -1,3 +1,4 @@
+import { SECOND } from '@brickbid/domain/time';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { keys } from './keys';
 
@@ -9,7 +10,7 @@ export function createQueryClient(): QueryClient {
       // Nothing is collected, since what leaves memory also leaves the offline cache.
       queries: { gcTime: Infinity, retry: (failures, error) => !error.refused && failures < RETRIES },
       // A paused mutation would be replayed later, and that includes paying.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: SECOND },
     },
   });
 }

@@ -16,15 +16,7 @@ const ICONS: Record<NotificationTopic, IconName> = {
 export const iconOf = ({ kind }: Notification): IconName => ICONS[TOPIC_OF_KIND[kind]];
 
 /** Sent to a trucker who doesn't hold the job, or no longer does, and so can't open its delivery. */
-const FOR_BIDDERS: NotificationKind[] = [
-  'job_new',
-  'bid_lost',
-  'bid_again',
-  'job_unpaid',
-  'order_reopened',
-  'order_expired',
-  'order_cancelled',
-];
+const FOR_BIDDERS: NotificationKind[] = ['job_new', 'bid_lost', 'bid_again', 'job_unpaid'];
 
 function forTrucker({ kind, order_id }: Notification): string {
   if (kind === 'review_received') return '/profile/ratings';
