@@ -69,6 +69,24 @@ test('a new trucker signs up, waits, and hears of their approval', async ({ page
   expect(refused).toEqual([]);
 });
 
+test("a banner stays clear of the header's search field, and opens its order", async ({ market, openAs }) => {
+  const { client, order } = await market.orderAt('awaiting_bids');
+  const phone = await openAs(client, '/catalogue');
+  const lastControl = await phone.getByRole('tab', { name: 'All', exact: true }).boundingBox();
+  const trucker = await market.trucker();
+  // A bid made before the socket has connected shows no banner.
+  let fee_minor = 30_000;
+  await expect(async () => {
+    await market.bid(trucker, order, { fee_minor: fee_minor++ });
+    await expect(phone.getByTestId('banner')).toBeVisible({ timeout: 2000 });
+  }).toPass();
+
+  const banner = await phone.getByTestId('banner').boundingBox();
+  expect(banner!.y).toBeGreaterThanOrEqual(lastControl!.y + lastControl!.height);
+  await phone.getByTestId('banner').getByRole('button', { name: order.reference }).click();
+  await expect(phone).toHaveURL(`/orders/${order.id}`);
+});
+
 test('a link survives signing in, and the next person gets nothing of the last', async ({ page, market }) => {
   const first = await market.client({ name: 'First Person' });
   const second = await market.client({ name: 'Second Person' });

@@ -8,16 +8,12 @@ declare global {
   var __loadBundleAsync: (path: string) => Promise<void>;
 }
 
-const AFTER_FIRST_SCREEN_MS = 1000;
-
 // Only an export has this: the code that the other routes share, which each of them needs first.
 const sharedCode = document.querySelector<HTMLDataElement>('#shared-code')?.value;
 
 if (sharedCode) {
   const load = globalThis.__loadBundleAsync;
   globalThis.__loadBundleAsync = (path) => load(sharedCode).then(() => load(path));
-  // Either download is tried again when it is next needed.
-  setTimeout(() => void load(sharedCode).catch(() => {}), AFTER_FIRST_SCREEN_MS);
   onAccountChange((session) => {
     // Browsers offer service workers only over HTTPS and on localhost.
     if (session && isSecureContext) navigator.serviceWorker.register('/service-worker.js').catch(() => {});

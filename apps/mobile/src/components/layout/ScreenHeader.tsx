@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../button/IconButton';
 import { Heading, Muted, Title } from '../text/Text';
 import { Column } from './Column';
+import { HeaderMeasure } from './HeaderMeasure';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -25,20 +26,22 @@ function goBack(back: Href | (() => void)) {
 export function ScreenHeader({ title, subtitle, back, right, toolbar }: ScreenHeaderProps) {
   const Name = back ? Heading : Title;
   return (
-    <View backgroundColor="$card" borderBottomWidth={1} borderColor="$line">
-      <Column flexDirection="row" alignItems="center" gap="$xs" minHeight={60} paddingVertical="$sm">
-        {back && (
-          <IconButton icon="chevron-back" label="Back" marginLeft={-12} onPress={() => goBack(back)} />
-        )}
-        <View flex={1}>
-          <Name render="h1" numberOfLines={2}>
-            {title}
-          </Name>
-          {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
-        </View>
-        {right}
-      </Column>
-      {toolbar && <Column gap="$xs">{toolbar}</Column>}
-    </View>
+    <HeaderMeasure>
+      <View backgroundColor="$card" borderBottomWidth={1} borderColor="$line">
+        <Column flexDirection="row" alignItems="center" gap="$xs" minHeight={60} paddingVertical="$sm">
+          {back && (
+            <IconButton icon="chevron-back" label="Back" marginLeft={-12} onPress={() => goBack(back)} />
+          )}
+          <View flex={1}>
+            <Name render="h1" numberOfLines={2}>
+              {title}
+            </Name>
+            {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
+          </View>
+          {right}
+        </Column>
+        {toolbar && <Column gap="$xs">{toolbar}</Column>}
+      </View>
+    </HeaderMeasure>
   );
 }

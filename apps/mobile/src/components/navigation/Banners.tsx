@@ -4,27 +4,27 @@ import { SECOND } from '@brickbid/domain/time';
 import { XStack, YStack } from '@tamagui/stacks';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '@/services/me';
 import { useMarkRead } from '@/services/notifications';
 import { pushGateway } from '@/services/push';
+import { space } from '@/styles/tokens';
 import { IconButton } from '../button/IconButton';
 import { Tappable } from '../button/Tappable';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Icon } from '../icon/Icon';
+import { useHeaderHeight } from '../layout/HeaderMeasure';
 import { Small } from '../text/Text';
 import { iconOf, linkOf } from './notification-links';
 
 const SHOWN_FOR = 5 * SECOND;
-const HEADER_CLEARANCE = 64;
 
 /** Shows the newest notification for a moment, under the header and away from the buttons at the foot. */
 export function Banners() {
   const me = useMe();
   const pathname = usePathname();
   const markRead = useMarkRead();
-  const top = useSafeAreaInsets().top + HEADER_CLEARANCE * Math.max(1, useWindowDimensions().fontScale);
+  const top = useSafeAreaInsets().top + useHeaderHeight() + space.sm;
   const [shown, setShown] = useState<Notification>();
   useAnnouncement(shown?.body);
 
