@@ -57,6 +57,8 @@ export interface WallReading {
   /** Missing until there is a wall to build and nothing is mistyped. */
   plan?: WallPlan;
   net_m2?: number;
+  /** Something is mistyped, or `problem` says what else is wrong. */
+  faulty?: boolean;
   problem?: string;
 }
 
@@ -77,8 +79,8 @@ export function readWall(draft: WallDraft, style: NumberStyle): WallReading {
 
   const mistyped =
     Boolean(joint.error ?? waste.error) || [...walls, ...openings].some((each) => each.invalid);
-  if (mistyped || plan.walls.length === 0) return { joint, waste };
+  if (mistyped || plan.walls.length === 0) return { joint, waste, faulty: mistyped };
   const { net_m2 } = estimateWall(ANY_BRICK, plan);
-  if (net_m2 <= 0) return { joint, waste, problem: 'The openings leave no wall to build.' };
+  if (net_m2 <= 0) return { joint, waste, faulty: true, problem: 'The openings leave no wall to build.' };
   return { joint, waste, plan, net_m2 };
 }

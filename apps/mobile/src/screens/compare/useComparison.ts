@@ -1,5 +1,6 @@
 import type { Product } from '@brickbid/domain/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
 import { useProducts } from '@/services/products';
 import { setTicks } from '@/stores/ticks';
 import { compareParams, readChosen, type Chosen } from './compare-link';
@@ -10,6 +11,20 @@ export function useComparison() {
   const chosen = readChosen(params);
   const queries = useProducts(chosen.map(({ id }) => id));
   const products = queries.flatMap(({ data }) => data ?? []);
+
+  // An address without prices takes today's, so that a later change can be told.
+  const { prices } = compareParams(
+    chosen.map((each, at) => ({
+      ...each,
+      unit_price_minor: each.unit_price_minor ?? queries[at]?.data?.unit_price_minor,
+    })),
+  );
+  const lacksPrices = prices !== compareParams(chosen).prices;
+  useFocusEffect(
+    useCallback(() => {
+      if (lacksPrices) router.setParams({ prices });
+    }, [lacksPrices, prices]),
+  );
 
   function choose(next: Chosen[], added?: Product) {
     const known = added ? [added, ...products] : products;

@@ -10,14 +10,13 @@ import { useWall } from './wall/useWall';
 /** The quantity follows the wall. One typed by hand stands until the wall next gives a count. */
 export function useQuantity(product: Product) {
   const market = useMarket();
-  const { draft, plan } = useWall();
+  const { draft, plan, faulty } = useWall();
   const [byHand, setByHand] = useState<{ typed: string; wall: WallDraft }>();
 
   const estimate = plan && estimateWall(product, plan);
-  const typed =
-    byHand && (byHand.wall === draft || !estimate)
-      ? byHand.typed
-      : formatNumber(estimate?.quantity ?? product.min_order, market);
+  // A mistake in the wall must not quietly turn the order into the minimum.
+  const suggested = faulty ? '' : formatNumber(estimate?.quantity ?? product.min_order, market);
+  const typed = byHand && (byHand.wall === draft || !estimate) ? byHand.typed : suggested;
 
   return {
     ...readQuantity(typed, product, market),
