@@ -1,11 +1,9 @@
 import type { OrderedProduct } from '@brickbid/domain/contract';
+import { formatSize } from '@brickbid/domain/product-facts';
 import { XStack, YStack } from '@tamagui/stacks';
 import { size } from '@/styles/tokens';
 import { ProductPicture } from '../product/ProductPicture';
 import { Body, Muted } from '../text/Text';
-
-export const sizeOf = (brick: OrderedProduct) =>
-  `${brick.length_mm} × ${brick.width_mm} × ${brick.height_mm} mm`;
 
 export function BrickSummary({ brick }: { brick: OrderedProduct }) {
   return (
@@ -13,7 +11,7 @@ export function BrickSummary({ brick }: { brick: OrderedProduct }) {
       <ProductPicture url={brick.image_url} size={size.thumbnail} />
       <YStack flex={1} gap="$xxs">
         <Body bold>{brick.name}</Body>
-        <Muted>{sizeOf(brick)}</Muted>
+        <Muted>{formatSize(brick)}</Muted>
       </YStack>
     </XStack>
   );

@@ -16,6 +16,8 @@ export interface MoneyLine {
 
 export const TEST_PAYMENT = 'Test payment: no money moves';
 
+export const DELIVERY_TO_COME: MoneyLine = { label: 'Delivery:', value: 'set by the bid you choose' };
+
 type Bricks = Pick<Order, 'quantity' | 'unit_price_minor' | 'subtotal_minor'>;
 
 export const bricksLine = (bricks: Bricks, market: Market): MoneyLine => ({
@@ -27,13 +29,26 @@ export function priceLines(order: Order, market: Market): MoneyLine[] {
   const { delivery_fee_minor: fee, total_minor: total } = order;
   const bricks = bricksLine(order, market);
   if (fee === null || total === null) {
-    const value = isClosed(order.status) ? 'No bid chosen' : 'Set by the bid you choose';
-    return [bricks, { label: 'Delivery', value }];
+    return [
+      bricks,
+      isClosed(order.status) ? { label: 'Delivery', value: 'No bid chosen' } : DELIVERY_TO_COME,
+    ];
   }
   return [
     bricks,
     { label: 'Delivery', value: formatMoney(fee, market) },
     { label: 'Total', value: formatMoney(total, market), total: true },
+  ];
+}
+
+/** The price, then what is left to pay of it when the bricks were paid for under an earlier trucker. */
+export function dueLines(order: Order, market: Market): MoneyLine[] {
+  const lines = priceLines(order, market);
+  if (order.due_minor === order.total_minor) return lines;
+  return [
+    ...lines.map((line) => ({ ...line, total: false })),
+    { label: 'Already paid', value: formatMoney(-order.subtotal_minor, market) },
+    { label: 'Amount due', value: formatMoney(order.due_minor, market), total: true },
   ];
 }
 

@@ -25,7 +25,7 @@ const LINE = 4;
 
 const loadAnimation = () => import('./AnimatedFill');
 
-const StillFill = ({ percent }: FillProps) => <View {...FILL_STYLE} width={`${percent}%`} />;
+const StillFill = ({ percent }: FillProps) => <View style={FILL_STYLE} width={`${percent}%`} />;
 
 function lookOf(stage: OrderStatus, stepsAway: number) {
   if (stage === 'expired' || stage === 'cancelled') return { fill: '$ink', icon: 'card' } as const;
