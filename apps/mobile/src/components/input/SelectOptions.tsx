@@ -28,7 +28,7 @@ export function SelectOptions<Value>({ label, options, value, onChange }: Choice
   const hasSearch = options.length > MOST_WITHOUT_SEARCH;
   const wanted = searchable(search);
   const matches = options.filter((option) => searchable(option.label).includes(wanted));
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<(typeof options)[number]>>(null);
 
   function showChosen() {
     const row = matches.findIndex((option) => option.value === value);
