@@ -1,0 +1,57 @@
+import type { DeletionStatus } from '@brickbid/domain/contract';
+import { TextLink } from '@/components/text/TextLink';
+import { Section } from '@/components/card/Section';
+import { QueryView } from '@/components/feedback/QueryView';
+import { Screen } from '@/components/layout/Screen';
+import { Muted } from '@/components/text/Text';
+import { useMe } from '@/services/me';
+import { useOwnDeletion } from '@/services/privacy';
+import { blockerKey, BlockerRow } from './BlockerRow';
+import { CountRows } from './CountRows';
+import { Downloads } from './Downloads';
+import { RequestButton, TakeBackButton } from './RequestButtons';
+import { RequestCard } from './RequestCard';
+
+function Details({ status }: { status: DeletionStatus }) {
+  const { blockers, erased, kept } = status;
+  return (
+    <>
+      <RequestCard status={status} />
+      {blockers.length > 0 && (
+        <Section rows title="Erasure waits for">
+          {blockers.map((blocker) => (
+            <BlockerRow key={blockerKey(blocker)} blocker={blocker} />
+          ))}
+        </Section>
+      )}
+      <Section title="What is erased">
+        <CountRows counts={erased} />
+      </Section>
+      <Section title="What is kept, under “Deleted user”">
+        {kept.length > 0 ? (
+          <CountRows counts={kept} />
+        ) : (
+          <Muted>Only a record that an account was deleted.</Muted>
+        )}
+      </Section>
+      <Downloads />
+      <TextLink href="/privacy" alignSelf="center">
+        How BrickBid treats your data
+      </TextLink>
+    </>
+  );
+}
+
+export function DeletionScreen() {
+  const { role } = useMe();
+  const deletion = useOwnDeletion();
+  return (
+    <Screen
+      title="Data deletion"
+      back={role ? '/profile' : '/'}
+      footer={deletion.data && (deletion.data.requested_at ? <TakeBackButton /> : <RequestButton />)}
+    >
+      <QueryView query={deletion}>{(status) => <Details status={status} />}</QueryView>
+    </Screen>
+  );
+}
