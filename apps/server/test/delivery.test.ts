@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { DAY, HOUR } from '@brickbid/domain/time';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -105,7 +106,7 @@ describe('photos', () => {
 
     const { body: unused } = await operator.upload(TINY_PHOTO);
     await market.advance(8 * DAY);
-    await expect(market.server.platform.photoFiles.read(unused.id)).rejects.toThrow('ENOENT');
+    expect(existsSync(market.server.platform.photoFiles.path(unused.id))).toBe(false);
   });
 });
 

@@ -42,5 +42,5 @@ export async function decideApproval(
   if (approval === trucker.approval) return;
 
   tx.signal({ type: 'offers_changed', trucker_id: truckerId });
-  if (approval !== 'pending') await notify(tx, [{ to: truckerId, kind: `trucker_${approval}` }]);
+  if (approval !== 'pending') notify(tx, [{ to: truckerId, kind: `trucker_${approval}` }]);
 }

@@ -13,6 +13,7 @@ export async function createProfile(
   const user = await lockUser(tx, userId);
   if (user.role) throw conflict({ reason: 'role_chosen', message: 'This account already has a role.' });
   await tx.db.updateTable('users').set(details).where('id', '=', userId).execute();
+  tx.signal({ type: 'person_changed', user_id: userId });
   if (details.role !== 'trucker') return;
 
   if (!trucker) {

@@ -67,6 +67,7 @@ async function checkDetails(
 export async function createProduct(tx: Tx, operatorId: string, details: NewProduct): Promise<ProductRow> {
   const currency = await checkDetails(tx, operatorId, details);
   const { image_urls = [], active = true } = details;
+  tx.signal({ type: 'catalogue_changed' });
   return tx.db
     .insertInto('products')
     .values({ ...details, id: newId(), currency, image_urls, active })
@@ -81,6 +82,7 @@ export async function changeProduct(
   changes: ProductChanges,
 ): Promise<ProductRow> {
   const currency = await checkDetails(tx, operatorId, changes);
+  tx.signal({ type: 'catalogue_changed' });
   const changed = await tx.db
     .updateTable('products')
     .set({ ...changes, currency })

@@ -15,4 +15,5 @@ export async function changeStock(tx: Tx, productId: string, delta: number): Pro
     .where('stock', '>=', -delta)
     .executeTakeFirst();
   if (changed.numUpdatedRows === 0n) throw shortOfStock(tx, (await readProduct(tx.db, productId)).stock);
+  tx.signal({ type: 'catalogue_changed' });
 }

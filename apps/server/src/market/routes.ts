@@ -5,6 +5,7 @@ import { changeMarket, marketOptions } from './settings';
 export const marketRoutes: Routes = (api, platform) => {
   const { mapTiles, demo } = platform.settings;
   const describeMarket = async (): Promise<Market> => {
+    await platform.engine.catchUp();
     const { market, now } = await platform.scope();
     return { ...market, now, map_tiles: mapTiles ?? null, demo: demo ?? false };
   };

@@ -14,7 +14,7 @@ export interface Notice {
 const ROWS_PER_INSERT = 200;
 
 /** Stores each notice, and pushes it once the transaction commits. */
-export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
+export function notify(tx: Tx, notices: Notice[]): void {
   const rows = notices.map(({ to, kind, order_id = null, facts = {} }): NotificationRow => ({
     id: newId(),
     user_id: to,
@@ -25,7 +25,7 @@ export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
     at: tx.now,
   }));
   for (const batch of inBatches(rows, ROWS_PER_INSERT)) {
-    await tx.db.insertInto('notifications').values(batch).execute();
+    tx.write(tx.db.insertInto('notifications').values(batch));
   }
   for (const notification of rows)
     tx.signal({ type: 'notification', to: notification.user_id, notification });
@@ -38,7 +38,7 @@ export async function notifyOperators(tx: Tx, notice: Omit<Notice, 'to'>): Promi
     .where('role', '=', 'operator')
     .where('deleted_at', 'is', null)
     .execute();
-  await notify(
+  notify(
     tx,
     operators.map(({ id }) => ({ ...notice, to: id })),
   );

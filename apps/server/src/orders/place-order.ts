@@ -4,11 +4,13 @@ import { siteOf } from '@brickbid/domain/geo';
 import { formatMoney } from '@brickbid/domain/money';
 import { quantityProblem, subtotalOf } from '@brickbid/domain/pricing';
 import type { z } from 'zod';
+import { truckersServing } from '../accounts/truckers';
 import { lockUser, refuseIfLeaving } from '../accounts/users';
 import { readProduct } from '../catalogue/products';
 import { shortOfStock } from '../catalogue/stock';
 import { notify } from '../notifications/notify';
 import { nearestTown } from '../places/towns';
+import type { Db } from '../platform/database/engine';
 import type { OrderRow, ProductRow } from '../platform/database/tables';
 import { earlierRecord, type RequestMark } from '../platform/idempotency';
 import { newId, readableCode } from '../platform/ids';
@@ -55,6 +57,14 @@ function snapshotOf(product: ProductRow): OrderedProduct {
   };
 }
 
+function orderWithKey(db: Db, client_id: string, idempotency_key: string): Promise<OrderRow | undefined> {
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where((eb) => eb.and({ client_id, idempotency_key }))
+    .executeTakeFirst();
+}
+
 const NOTHING_YET = {
   status: 'awaiting_bids',
   delivery_fee_minor: null,
@@ -89,19 +99,15 @@ export async function placeOrder(
 
   return platform.transact(async (tx) => {
     // The lock also makes a repeat wait for the first request, and then find its order.
-    const client = await lockUser(tx, clientId);
-    const earlier = await earlierRecord(mark, (key) =>
-      tx.db
-        .selectFrom('orders')
-        .selectAll()
-        .where('client_id', '=', clientId)
-        .where('idempotency_key', '=', key)
-        .executeTakeFirst(),
-    );
+    const [client, earlier, product, truckerIds] = await Promise.all([
+      lockUser(tx, clientId),
+      earlierRecord(mark, (key) => orderWithKey(tx.db, clientId, key)),
+      readProduct(tx.db, request.product_id),
+      truckersServing(tx.db, siteOf(request)),
+    ]);
     if (earlier) return earlier;
 
     refuseIfLeaving(client);
-    const product = await readProduct(tx.db, request.product_id);
     checkRequest(tx, request, product);
 
     const order: OrderRow = {
@@ -123,19 +129,11 @@ export async function placeOrder(
     };
     order.wake_at = wakeTime(order);
 
-    await tx.db.insertInto('orders').values(order).execute();
-    await tx.db
-      .insertInto('status_events')
-      .values({
-        id: newId(),
-        order_id: order.id,
-        from_status: null,
-        to_status: order.status,
-        actor_id: clientId,
-        at: tx.now,
-      })
-      .execute();
-    await notify(tx, await jobAlerts(tx, order));
+    const placed = { order_id: order.id, from_status: null, to_status: order.status, actor_id: clientId };
+    tx.write(tx.db.insertInto('orders').values(order));
+    tx.write(tx.db.insertInto('status_events').values({ id: newId(), ...placed, at: tx.now }));
+    tx.signal({ type: 'status_changed', to: clientId, order_id: order.id, status: order.status });
+    notify(tx, jobAlerts(order, truckerIds));
     return order;
   });
 }

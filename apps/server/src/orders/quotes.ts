@@ -21,14 +21,17 @@ function quantityAskedFor({ quantity, wall }: QuoteRequest, product: ProductRow)
 }
 
 export async function quote({ db, now, market }: Scope, request: QuoteRequest): Promise<Quote> {
-  const product = await readProduct(db, request.product_id);
+  const { wanted_date: wanted, site_lat = null, site_lng = null } = request;
+  const site = knownSite({ site_lat, site_lng });
+  const [product, truckers_nearby] = await Promise.all([
+    readProduct(db, request.product_id),
+    site && anyTruckerServes(db, site),
+  ]);
   const quantity = quantityAskedFor(request, product);
   const quantityFault = quantityProblem(quantity, product, market);
   if (quantityFault?.reason === 'order_too_large') throw badField('quantity', quantityFault);
 
-  const { wanted_date: wanted, site_lat = null, site_lng = null } = request;
   const dateFault = wanted === undefined ? undefined : wantedDateProblem(wanted, now, market);
-  const site = knownSite({ site_lat, site_lng });
   const dates = orderableDates(now, market.time_zone);
 
   return {
@@ -41,7 +44,7 @@ export async function quote({ db, now, market }: Scope, request: QuoteRequest): 
     earliest_date: dates.earliest,
     latest_date: dates.latest,
     bid_deadline: wanted && !dateFault ? bidDeadline(now, wanted, market.time_zone) : null,
-    truckers_nearby: site && (await anyTruckerServes(db, site)),
+    truckers_nearby,
     problems: [product.active ? undefined : NOT_ON_SALE, quantityFault, dateFault].filter((fault) => !!fault),
   };
 }

@@ -15,6 +15,7 @@ import {
 import { ROLES } from '@brickbid/domain/vocabulary';
 import { wholeList } from '../platform/database/queries';
 import { forRoles, type Routes } from '../platform/http/api';
+import { cachedReply } from '../platform/http/cached-reply';
 import { markOf } from '../platform/idempotency';
 import { actOnOrder } from './act';
 import { cancelOrder } from './cancel';
@@ -61,7 +62,8 @@ export const orderRoutes: Routes = (api, platform) => {
         response: { 200: pageOf(Order) },
       },
     },
-    ({ caller, query }) => listOwnOrders(platform.db, caller, query),
+    ({ caller, query }, reply) =>
+      cachedReply(platform, reply, `orders ${caller.id}`, () => listOwnOrders(platform.db, caller, query)),
   );
 
   api.get(

@@ -3,12 +3,13 @@ import { join } from 'node:path';
 import type { Instant } from '@brickbid/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import { Clock } from './clock';
-import type { Db, Engine } from './database/engine';
+import type { Db, Engine, Write } from './database/engine';
 import { openDatabase } from './database/open';
 import type { PaymentGateway } from './gateway';
 import { localGateway } from './local-gateway';
-import { cacheMarketSettings, type MarketSettings } from './market-settings';
+import { loadMarketSettings, type MarketSettings } from './market-settings';
 import { PhotoFiles } from './photo-files';
+import { ReadCache } from './read-cache';
 import type { Settings } from './settings';
 import type { Signal } from './signals';
 import { createTokens, loadSecret, type Tokens } from './tokens';
@@ -22,6 +23,7 @@ export interface Scope {
 
 /** A transaction. Always pass it down: on SQLite the platform's own handle waits for it to end. */
 export interface Tx extends Scope {
+  write: Write;
   /** Holds the rows that a query selects until the commit. Lock an order, then a person, then a product. */
   locked: Engine['locked'];
   /** Sent after the commit, and not at all without one. */
@@ -32,6 +34,7 @@ export interface Platform {
   settings: Settings;
   engine: Engine;
   db: Db;
+  cache: ReadCache;
   clock: Clock;
   log: FastifyBaseLogger;
   tokens: Tokens;
@@ -59,13 +62,15 @@ export async function openPlatform(
   const engine = await openDatabase(settings);
   const { db } = engine;
   const clock = new Clock();
-  const market = cacheMarketSettings(db);
+  const cache = new ReadCache(engine.isListening);
+  const readMarket = () => cache.read('market', 'settings', () => loadMarketSettings(db));
   const gateway = localGateway(db, clock);
 
   const listeners: ((signal: Signal) => void)[] = [];
-  const deliver = (signal: Signal) => {
-    if (signal.type === 'market_changed' || signal.type === 'signals_lost') market.forget();
-    for (const listener of listeners) listener(signal);
+  const deliver = (signal: Signal, isEcho = false) => {
+    // An echo counts too: it may be the only news of a commit whose answer was lost.
+    cache.hear(signal);
+    if (!isEcho) for (const listener of listeners) listener(signal);
   };
   await engine.listen(deliver);
 
@@ -73,29 +78,31 @@ export async function openPlatform(
     settings,
     engine,
     db,
+    cache,
     clock,
     log,
     tokens,
     photoFiles: new PhotoFiles(photoDir),
     gateway: substitutes.gateway?.(gateway) ?? gateway,
-    scope: async () => ({ db, market: await market.read(), now: clock.now() }),
+    scope: async () => ({ db, market: await readMarket(), now: clock.now() }),
     onSignal: (listener) => listeners.push(listener),
 
     async transact(work) {
-      const marketSettings = await market.read();
-      const { result, signals } = await engine.transaction(async (transaction) => {
+      const marketSettings = await readMarket();
+      const { result, signals } = await engine.transaction(async (transaction, write) => {
         const signals: Signal[] = [];
         const result = await work({
           db: transaction,
+          write,
           now: clock.now(),
           market: marketSettings,
           locked: engine.locked,
           signal: (signal) => signals.push(signal),
         });
-        if (signals.length > 0) await engine.broadcast(transaction, signals);
+        if (signals.length > 0) engine.broadcast(write, signals);
         return { result, signals };
       });
-      signals.forEach(deliver);
+      for (const signal of signals) deliver(signal);
       return result;
     },
   };

@@ -16,6 +16,7 @@ export type Signal =
   | { type: 'offers_changed'; trucker_id: string }
   /** How this person appears to others has changed. */
   | { type: 'person_changed'; user_id: string }
+  | { type: 'catalogue_changed' }
   | { type: 'market_changed' }
   /** Raised locally when other processes' signals may have been missed. */
   | { type: 'signals_lost' };

@@ -92,6 +92,7 @@ export async function relay(platform: Platform, sockets: Sockets, signal: Signal
       return sockets.closeSession(signal.to, signal.session_id);
     case 'signals_lost':
       return sockets.closeAll();
+    case 'catalogue_changed':
     case 'market_changed':
       return;
   }

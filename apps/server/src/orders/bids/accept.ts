@@ -33,15 +33,14 @@ export async function acceptBid(change: OrderChange, seen: Acceptance): Promise<
   }
 
   // Without this lock, two clients could each find the same trucker free.
-  const trucker = await lockTrucker(tx, bid.trucker_id);
-  const clash = await clashWith(tx.db, bid.trucker_id, bid);
+  const [trucker, clash, { stock }] = await Promise.all([
+    lockTrucker(tx, bid.trucker_id),
+    clashWith(tx.db, bid.trucker_id, bid),
+    readProduct(tx.db, order.product_id),
+  ]);
   const obstacle = obstacleToAccept(trucker, bid, clash ? [clash] : []);
   if (obstacle) throw conflict(obstacle);
-
-  if (!order.stock_held) {
-    const { stock } = await readProduct(tx.db, order.product_id);
-    if (stock < order.quantity) throw shortOfStock(tx, stock);
-  }
+  if (!order.stock_held && stock < order.quantity) throw shortOfStock(tx, stock);
 
   order.accepted_bid_id = bid.id;
   order.trucker_id = bid.trucker_id;

@@ -6,21 +6,19 @@ import type { BidRow } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { badField, conflict, found } from '../../platform/refusal';
 import { tell, type OrderChange } from '../lifecycle/change';
-import { clashWith, obstacleToBid, readOwnBid } from './eligibility';
+import { clashWith, obstacleToBid, readOwnBid, type Booking } from './eligibility';
 
 type Terms = Slot & { fee_minor: number };
 
 export const sameTerms = (one: Terms, other: Terms): boolean =>
   one.fee_minor === other.fee_minor && one.slot_start === other.slot_start && one.slot_end === other.slot_end;
 
-async function checkOffer({ tx, order }: OrderChange, truckerId: string, offer: BidOffer): Promise<void> {
+function checkOffer({ tx, order }: OrderChange, offer: BidOffer, clash: Booking | undefined): void {
   const feeFault = feeProblem(offer.fee_minor, maxFeeFor(order.subtotal_minor), tx.market);
   if (feeFault) throw badField('fee_minor', feeFault);
   const slotFault = slotProblem(offer, order.wanted_date, tx.market);
   if (slotFault)
     throw badField(slotFault.reason === 'slot_wrong_date' ? 'slot_start' : 'slot_end', slotFault);
-
-  const clash = await clashWith(tx.db, truckerId, offer);
   if (clash) {
     const message = `That slot overlaps your job ${clash.reference} (${formatSlot(clash, tx.market)}).`;
     throw conflict({ reason: 'slot_taken', message });
@@ -34,11 +32,14 @@ function announce({ tx, order }: OrderChange, bid: BidRow): void {
 /** Makes the trucker's one bid on the order, edits it, or makes it again. */
 export async function putBid(change: OrderChange, truckerId: string, offer: BidOffer): Promise<BidRow> {
   const { tx, order } = change;
-  const trucker = await lockTrucker(tx, truckerId);
-  const earlier = await readOwnBid(tx.db, order.id, truckerId);
+  const [trucker, earlier, clash] = await Promise.all([
+    lockTrucker(tx, truckerId),
+    readOwnBid(tx.db, order.id, truckerId),
+    clashWith(tx.db, truckerId, offer),
+  ]);
   const obstacle = obstacleToBid(trucker, order, earlier, tx.now);
   if (obstacle) throw conflict(obstacle);
-  await checkOffer(change, truckerId, offer);
+  checkOffer(change, offer, clash);
 
   const edited = earlier?.status === 'active' ? earlier : undefined;
   const terms = {
@@ -54,11 +55,11 @@ export async function putBid(change: OrderChange, truckerId: string, offer: BidO
     barred: false,
     ...terms,
   };
-  await (
+  tx.write(
     earlier
       ? tx.db.updateTable('bids').set(terms).where('id', '=', bid.id)
-      : tx.db.insertInto('bids').values(bid)
-  ).execute();
+      : tx.db.insertInto('bids').values(bid),
+  );
 
   if (!edited) order.bid_count += 1;
   if (!edited || !sameTerms(edited, bid)) {

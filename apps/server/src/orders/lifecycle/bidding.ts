@@ -16,9 +16,7 @@ export function biddingWindow(
   return { bid_deadline: deadline, remind_at: after(deadline, -REMINDER_BEFORE_DEADLINE) };
 }
 
-export async function jobAlerts({ db }: Scope, order: OrderRow): Promise<Notice[]> {
-  const site = knownSite(order);
-  const truckerIds = site ? await truckersServing(db, site) : [];
+export function jobAlerts(order: OrderRow, truckerIds: string[]): Notice[] {
   return truckerIds.map((to) =>
     noticeAbout(order, to, 'job_new', { quantity: order.quantity, date: order.wanted_date }),
   );
@@ -40,7 +38,8 @@ export async function restartBidding(change: OrderChange): Promise<void> {
     .where('order_id', '=', order.id)
     .where('barred', '=', true)
     .execute();
-  for (const alert of await jobAlerts(tx, order)) {
-    if (!barred.some((bid) => bid.trucker_id === alert.to)) change.notices.push(alert);
-  }
+  const site = knownSite(order);
+  const inArea = site ? await truckersServing(tx.db, site) : [];
+  const mayBid = inArea.filter((id) => !barred.some((bid) => bid.trucker_id === id));
+  change.notices = change.notices.concat(jobAlerts(order, mayBid));
 }

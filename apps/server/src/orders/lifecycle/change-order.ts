@@ -28,22 +28,22 @@ async function catchUp(change: OrderChange): Promise<void> {
 /** Changes to these alone are announced by other signals, or shown to nobody. */
 const QUIET_COLUMNS = new Set(['bid_count', 'remind_at', 'wake_at']);
 
-async function save({ tx, order, events, notices }: OrderChange, before: OrderRow): Promise<void> {
+function save({ tx, order, events, notices }: OrderChange, before: OrderRow): void {
   order.wake_at = wakeTime(order);
   const changed = Object.entries(order).filter(
     ([column, value]) => value !== before[column as keyof OrderRow],
   );
   if (changed.length > 0) {
-    await tx.db.updateTable('orders').set(Object.fromEntries(changed)).where('id', '=', order.id).execute();
+    tx.write(tx.db.updateTable('orders').set(Object.fromEntries(changed)).where('id', '=', order.id));
   }
-  if (events.length > 0) await tx.db.insertInto('status_events').values(events).execute();
+  if (events.length > 0) tx.write(tx.db.insertInto('status_events').values(events));
 
   if (changed.some(([column]) => !QUIET_COLUMNS.has(column))) {
     for (const to of new Set([order.client_id, before.trucker_id, order.trucker_id])) {
       if (to) tx.signal({ type: 'status_changed', to, order_id: order.id, status: order.status });
     }
   }
-  await notify(tx, isErased(order) ? notices.filter(({ to }) => to !== order.client_id) : notices);
+  notify(tx, isErased(order) ? notices.filter(({ to }) => to !== order.client_id) : notices);
 }
 
 /** The one way to change an order: status, events, stock, money and notifications commit together. */
@@ -58,7 +58,7 @@ export async function changeOrder<T>(
     const change: OrderChange = { tx, order: { ...before }, events: [], notices: [], refunds: [] };
     await catchUp(change);
     const result = await work(change);
-    await save(change, before);
+    save(change, before);
     return { result, refunds: change.refunds };
   });
   for (const refund of refunds) await sendRefund(platform, refund);

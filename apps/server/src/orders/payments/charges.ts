@@ -33,7 +33,7 @@ async function startCharge(change: OrderChange, request: NewPayment, mark: Reque
     const message = `The amount due is now ${formatMoney(amount_minor, tx.market)}. Nothing was charged.`;
     throw conflict({ reason: 'amount_changed', message }, { due_minor: amount_minor });
   }
-  const charge = await recordIntent(change, {
+  const charge = recordIntent(change, {
     ...mark,
     kind: 'charge',
     amount_minor,

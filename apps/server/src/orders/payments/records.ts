@@ -21,10 +21,10 @@ export function earlierPayment({ tx, order }: OrderChange, kind: PaymentRow['kin
 }
 
 /** Records the intent before the gateway is called, so that a sweep can settle whatever a crash leaves. */
-export async function recordIntent(
+export function recordIntent(
   { tx, order }: OrderChange,
   details: Pick<PaymentRow, 'kind' | 'amount_minor'> & Partial<PaymentRow>,
-): Promise<PaymentRow> {
+): PaymentRow {
   const payment: PaymentRow = {
     id: newId(),
     order_id: order.id,
@@ -39,6 +39,6 @@ export async function recordIntent(
     at: tx.now,
     ...details,
   };
-  await tx.db.insertInto('payments').values(payment).execute();
+  tx.write(tx.db.insertInto('payments').values(payment));
   return payment;
 }

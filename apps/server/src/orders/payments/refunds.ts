@@ -23,7 +23,7 @@ export async function promiseRefund(
   }
 
   if (details.author_id) await lockUser(tx, details.author_id);
-  const refund = await recordIntent(change, {
+  const refund = recordIntent(change, {
     ...details,
     ...(isErased(order) && { reason: null }),
     kind: 'refund',

@@ -1,8 +1,14 @@
-import type { Kysely, SelectQueryBuilder } from 'kysely';
+import type { Compilable, Kysely, SelectQueryBuilder } from 'kysely';
 import type { Signal } from '../signals';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
+
+/** Sends a write without waiting for its answer. Later reads see it, and if it fails, so does the transaction. */
+export type Write = (query: Compilable) => void;
+
+/** Statements run in the order in which they are asked for, so reads may be sent along with the lock before them. */
+export type TransactionWork<T> = (transaction: Db, write: Write) => Promise<T>;
 
 /** The column types whose SQL names differ between the engines. */
 export interface ColumnTypes {
@@ -20,13 +26,16 @@ export interface Engine {
   name: 'sqlite' | 'postgres';
   db: Db;
   columnTypes: ColumnTypes;
-  transaction: <T>(work: (transaction: Db) => Promise<T>) => Promise<T>;
+  transaction: <T>(work: TransactionWork<T>) => Promise<T>;
   locked: <Database, From extends keyof Database, Row>(
     query: SelectQueryBuilder<Database, From, Row>,
   ) => SelectQueryBuilder<Database, From, Row>;
   /** Tells the other processes, if and when the transaction commits. */
-  broadcast: (transaction: Db, signals: Signal[]) => Promise<void>;
-  listen: (deliver: (signal: Signal) => void) => Promise<void>;
+  broadcast: (write: Write, signals: Signal[]) => void;
+  /** An echo is this process's own signal, come back. */
+  listen: (deliver: (signal: Signal, isEcho?: boolean) => void) => Promise<void>;
+  /** Waits until every signal committed so far has been delivered, or listening has stopped. */
+  catchUp: () => Promise<void>;
   /** False while other processes' signals can't be heard. */
   isListening: () => boolean;
   /** Whether an error means that storage is full or away, and a later try may work. */

@@ -1,73 +1,53 @@
-import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { SECOND } from '@brickbid/domain/time';
 import pg from 'pg';
-import { asJsonIfObject, errorCode, type Db, type Engine } from './engine';
+import { errorCode, type Engine } from './engine';
 import { postgresSignals } from './postgres-signals';
-import type { Tables } from './tables';
+import { inTransaction, kyselyOver, leasesFrom } from './postgres-transaction';
 
-const DEADLOCK = '40P01';
-const MOST_PREPARED = 400;
+/** From a server in UTC, as most are, an instant needs only respelling, which is far quicker than parsing. */
+function toInstant(stored: string): string {
+  if (!stored.endsWith('+00')) return new Date(stored).toISOString();
+  return `${stored.slice(0, 10)}T${stored.slice(11, 19)}.${stored.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+}
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (stored) => new Date(stored).toISOString());
-
-/** Names each statement, so that a connection parses and plans it once. */
-function withPreparedStatements(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
-  const nameOf = (text: string, values: readonly unknown[]) => {
-    // Bulk inserts come in every length, and would use up the names.
-    const worthNaming = values.length > 0 && values.length < 100 && names.size < MOST_PREPARED;
-    if (worthNaming && !names.has(text)) names.set(text, `s${names.size}`);
-    return names.get(text);
-  };
-
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: readonly unknown[]) =>
-        client.query({ name: nameOf(text, values), text, values: values.map(asJsonIfObject) });
-      // Kysely's type also has a form for cursors, which nothing here uses.
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
-    },
-    end: () => pool.end(),
-  };
-}
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toInstant);
 
 export function openPostgres(connectionString: string): Engine {
-  const connection = { connectionString, types, connectionTimeoutMillis: 5000, keepAlive: true };
+  const connection: pg.ClientConfig = {
+    connectionString,
+    types,
+    pipeline: true,
+    keepAlive: true,
+    // Without these, a database or a server that falls silent would hold requests or row locks for minutes.
+    connectionTimeoutMillis: 5 * SECOND,
+    query_timeout: 20 * SECOND,
+    idle_in_transaction_session_timeout: 60 * SECOND,
+  };
   const pool = new pg.Pool({ ...connection, max: 10 });
   // A lost connection fails its query and leaves the pool; unheard, it would also end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
-  const signals = postgresSignals(connection);
-
-  async function transaction<T>(work: (transaction: Db) => Promise<T>, triesLeft = 3): Promise<T> {
-    try {
-      return await db.transaction().execute(work);
-    } catch (error) {
-      if (errorCode(error) !== DEADLOCK || triesLeft === 1) throw error;
-      return transaction(work, triesLeft - 1);
-    }
-  }
+  const lend = leasesFrom(pool);
+  const db = kyselyOver(lend, () => pool.end());
+  const { close: stopListening, ...signals } = postgresSignals(db, connection);
 
   return {
     name: 'postgres',
     db,
     columnTypes: { id: 'uuid', instant: 'timestamptz', date: 'date', json: 'jsonb' },
-    transaction,
+    transaction: (work) => inTransaction(lend, work),
     // FOR UPDATE would also block inserts that only refer to the row, and deadlock through them.
     locked: (query) => query.forNoKeyUpdate(),
-    broadcast: signals.broadcast,
-    listen: signals.listen,
-    isListening: signals.isListening,
+    ...signals,
     isOutage: (error) =>
-      /^(08|53|57P|58|25006|E[A-Z_]+$)/.test(errorCode(error)) ||
-      (error instanceof Error && /connection|timeout exceeded/i.test(error.message)),
+      /^(08|53|57P|58|25006|25P03|E[A-Z_]+$)/.test(errorCode(error)) ||
+      (error instanceof Error && /connection|timeout|not queryable/i.test(error.message)),
     async close() {
-      await signals.close();
+      await stopListening();
       await db.destroy();
     },
   };

@@ -12,6 +12,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { asJsonIfObject, errorCode, type Engine } from './engine';
+import { groupCommit } from './sqlite-group-commit';
 import type { Tables } from './tables';
 
 const DECODERS: Record<string, ((stored: unknown) => unknown) | undefined> = {
@@ -113,9 +114,10 @@ export function openSqlite(path: string): Engine {
   // The built-in one knows only ASCII.
   file.function('lower', { deterministic: true }, (text: string | null) => text?.toLowerCase() ?? null);
 
+  const statements = withStatementCache(file);
   const db = new Kysely<Tables>({
     dialect: {
-      createDriver: () => new ImmediateDriver({ database: withStatementCache(file) }),
+      createDriver: () => new ImmediateDriver({ database: statements }),
       createAdapter: () => new TransactionalAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),
@@ -126,11 +128,12 @@ export function openSqlite(path: string): Engine {
     name: 'sqlite',
     db,
     columnTypes: { id: 'text', instant: 'text', date: 'text', json: 'json_text' },
-    transaction: (work) => db.transaction().execute(work),
+    transaction: groupCommit(db, statements),
     // One writer at a time holds every row, and one process hears every signal.
     locked: (query) => query,
-    broadcast: () => Promise.resolve(),
+    broadcast: () => undefined,
     listen: () => Promise.resolve(),
+    catchUp: () => Promise.resolve(),
     isListening: () => true,
     isOutage: (error) => /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/.test(errorCode(error)),
     // Taking the one connection waits for any open transaction.

@@ -4,14 +4,20 @@ import type { Platform } from '../platform';
 import { forbidden, notSignedIn } from '../refusal';
 import type { Api, Caller } from './api';
 
-/** Asks the database every time, so that a sign-out, an erasure or a new role counts at once. */
-export async function callerWith({ db }: Platform, claims: AccessClaims): Promise<Caller | undefined> {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(['users.id', 'users.role', 'sessions.id as sessionId'])
-    .where('sessions.id', '=', claims.sid)
-    .executeTakeFirst();
+/** Catches up first, so that a sign-out, an erasure or a new role on any server counts at once. */
+export async function callerWith(
+  { db, engine, cache }: Platform,
+  claims: AccessClaims,
+): Promise<Caller | undefined> {
+  await engine.catchUp();
+  return cache.read(`sessions ${claims.sub}`, claims.sid, () =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.user_id')
+      .select(['users.id', 'users.role', 'sessions.id as sessionId'])
+      .where('sessions.id', '=', claims.sid)
+      .executeTakeFirst(),
+  );
 }
 
 export async function authenticate(platform: Platform, request: FastifyRequest): Promise<Caller> {
