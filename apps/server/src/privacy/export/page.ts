@@ -19,6 +19,7 @@ const HEAD = `<!doctype html>
   dd { margin: 0; white-space: pre-wrap; overflow-wrap: anywhere }
   img { max-width: 100% }
 </style>
+<main>
 <h1>Your BrickBid data</h1>
 `;
 
@@ -83,5 +84,5 @@ export async function* asPage({ now, market }: Scope, sections: Section[]): Asyn
     yield `<h2 id="${name}">${inWords(name)}</h2>\n`;
     for await (const record of records) yield card(record, market);
   }
-  yield '</html>\n';
+  yield '</main>\n</html>\n';
 }

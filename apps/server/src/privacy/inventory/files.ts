@@ -11,6 +11,7 @@ interface FileStore {
 /** Everything in the data folder, in the order in which it is cleaned up. */
 export const FILE_STORES: Record<string, FileStore> = {
   secret: { personal: false },
+  'server.lock': { personal: false },
   [ERASED_LIST]: {
     personal: false,
     afterErasure: ({ settings }, userIds) => addToErasedList(settings.dataDir, userIds),
