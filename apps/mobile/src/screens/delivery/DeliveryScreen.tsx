@@ -1,10 +1,12 @@
-import { BOOKED_STATUSES } from '@brickbid/domain/lifecycle';
+import { BOOKED_STATUSES, STATUS_LABELS } from '@brickbid/domain/lifecycle';
+import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { Button } from '@/components/button/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
 import { Screen } from '@/components/layout/Screen';
+import { keys } from '@/services/keys';
 import { resumeSharing } from '@/services/location-sharing';
 import { useOrder } from '@/services/orders';
 import { dropProof } from '@/stores/proofs';
@@ -26,11 +28,17 @@ export function DeliveryScreen() {
     if (over) dropProof(id);
   }, [id, underWay, over]);
 
+  // The address of a job that was given up must not stay in the offline cache.
+  const client = useQueryClient();
+  useEffect(() => {
+    if (gone) return () => client.removeQueries({ queryKey: keys.orderDetail(id), type: 'inactive' });
+  }, [client, id, gone]);
+
   const hasStep = order && TRUCKER_STEPS.some((step) => order.actions.includes(step));
   return (
     <Screen
       title={over || gone ? 'Delivery' : 'Active delivery'}
-      subtitle={order?.reference}
+      subtitle={order && `${order.reference} · ${STATUS_LABELS[order.status]}`}
       back="/schedule"
       footer={hasStep && <StepButtons order={order} />}
     >

@@ -17,7 +17,7 @@ const GUIDANCE: Record<TruckerStep, { title: string; next: string }> = {
     title: 'Ready to leave',
     next: 'Tap Depart as you leave. From then until Delivered, BrickBid shares your location with the client, also in the background.',
   },
-  arrived: { title: 'In transit', next: 'Tap Arrived at the site, to tell the client you are there.' },
+  arrived: { title: 'On the road', next: 'Tap Arrived at the site, to tell the client you are there.' },
   delivered: { title: 'At the site', next: 'After the last load, take a photo and tap Delivered.' },
 };
 

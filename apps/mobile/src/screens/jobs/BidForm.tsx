@@ -24,6 +24,7 @@ import { submitWith } from '@/validators/submit';
 import { FeeRates } from './FeeRates';
 import { wholeJobMs } from './job-figures';
 import { JOB_HEADER, JobFacts, type JobProps } from './JobFacts';
+import { OfferLine } from './OfferLine';
 import { suggestSlot } from './slot-choices';
 import { SlotFields } from './SlotFields';
 
@@ -63,10 +64,9 @@ export function BidForm({ job, base, onClose }: JobProps & { onClose: () => void
   const editing = job.my_bid?.status === 'active';
   const invitation = job.my_bid && BID_AGAIN[job.my_bid.status];
   const fee = parseMoney(form.values.fee_minor, market);
+  const feeMinor = fee.ok && fee.value > 0 ? fee.value : null;
   const covers = job.truckloads > 1 ? `For all ${job.truckloads} loads` : 'For the whole job';
   const range = `${formatMoney(1, market)} to ${formatMoney(job.max_fee_minor, market)}`;
-  // The slot's own message may be out of sight, and has no text field to take the focus.
-  const slotRefused = form.submitCount > 0 && !form.errors.fee_minor && form.errors.length_ms;
 
   return (
     <FormikProvider value={form}>
@@ -75,7 +75,8 @@ export function BidForm({ job, base, onClose }: JobProps & { onClose: () => void
         subtitle={job.reference}
         footer={
           <>
-            {slotRefused ? <Notice tone="danger">Choose a slot that is free.</Notice> : <FormError />}
+            <FormError />
+            <OfferLine job={job} feeMinor={feeMinor} />
             <ButtonRow>
               {editing && (
                 <Button variant="secondary" onPress={onClose}>
@@ -91,7 +92,7 @@ export function BidForm({ job, base, onClose }: JobProps & { onClose: () => void
         {!editing && <JobFacts job={job} base={base} />}
         <Section title="Your bid">
           <FormMoneyField name="fee_minor" label="Fee" hint={`${covers}, from ${range}.`} />
-          <FeeRates job={job} base={base} feeMinor={fee.ok && fee.value > 0 ? fee.value : null} />
+          <FeeRates job={job} base={base} feeMinor={feeMinor} />
         </Section>
         <SlotFields job={job} />
         <Card>

@@ -1,4 +1,4 @@
-import { formatDate, formatDateTime } from '@brickbid/domain/calendar';
+import { formatDate } from '@brickbid/domain/calendar';
 import type { JobDetail } from '@brickbid/domain/contract';
 import type { Point } from '@brickbid/domain/geo';
 import { formatDuration, msBetween } from '@brickbid/domain/time';
@@ -15,15 +15,11 @@ export interface JobProps {
 export const JOB_HEADER = { title: 'Job detail', back: '/jobs' };
 
 function Bidding({ job }: { job: JobDetail }) {
-  const market = useMarket();
   const left = msBetween(useNow(), job.bid_deadline);
   if (job.status !== 'awaiting_bids' || left <= 0) return null;
   return (
     <>
-      <FactRow
-        label="Bidding closes"
-        value={`${formatDateTime(job.bid_deadline, market)}, in ${formatDuration(left)}`}
-      />
+      <FactRow label="Bidding closes in" value={formatDuration(left)} />
       <FactRow label="Bids so far" value={String(job.bid_count)} />
     </>
   );
