@@ -30,7 +30,7 @@ test('rows are searched, filtered and sorted, and their ticks last', async ({ ma
   const search = page.getByRole('searchbox');
   await expectRows(page, 'Grey', 'Heritage', 'Blue', 'Cavity', 'Handmade');
   await expect(rows(page).nth(1)).toHaveText(/215 × 102 × 65 mm£0.8535 MPa£50.37 per m²$/);
-  await expect(rows(page).first()).toContainText('Stock under minimum order');
+  await expect(rows(page).first()).toContainText('Stock under minimum');
 
   const picture = button(page, 'Enlarge picture of Heritage Red');
   await expect(picture.locator('img')).toHaveJSProperty('naturalWidth', 120);

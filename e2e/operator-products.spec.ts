@@ -60,7 +60,7 @@ test("acceptance check 2: an operator's new product appears in the catalogue", a
   await expectSoundScreen(page, 'product-form-pictures');
   await button(page, 'Remove picture 3').click();
   await button(page, 'Save product').click();
-  await expect(page.getByRole('link', { name: /Sample Red.*£0.85.*10,000 in stock/ })).toBeVisible();
+  await expect(page.getByRole('link', { name: /Sample Red.*10,000 in stock.*£0.85/ })).toBeVisible();
 
   const client = await market.client();
   const phone = await openAs(client, '/catalogue');

@@ -64,7 +64,7 @@ test('a product shows its pictures, drawing and figures', async ({ market, openA
   await expectSoundScreen(page, 'product-large');
 
   await page.goto(`/products/${ash.id}`);
-  await expect(page.getByText('Stock under minimum order')).toBeVisible();
+  await expect(page.getByText('Stock under minimum')).toBeVisible();
   await market.operator.patch(`/operator/products/${ash.id}`, { active: false });
   await page.reload();
   await expect(page.getByText('No longer on sale')).toBeVisible();

@@ -20,7 +20,9 @@ const folded = (text: string): string =>
 
 /** Words without their case, accents or punctuation. A decimal stays one word. */
 export const wordsOf = (text: string): string[] =>
-  folded(text).match(/\d+[.,]\d+[a-z]*|[^\s!-/:-@[-`{-~×\u2010-\u201f]+/g) ?? [];
+  folded(text)
+    .replace(/(\d),(?=\d)/g, '$1.')
+    .match(/\d+\.\d+[a-z]*|[^\s!-/:-@[-`{-~×\u2010-\u201f]+/g) ?? [];
 
 export function parseSearch(typed: string): Search {
   const text = plainDigits(typed).toLowerCase();

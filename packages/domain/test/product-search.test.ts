@@ -10,7 +10,7 @@ test.each([
   ['215mm by 65 mm', [], ['215', '65']],
   ['215x', [], ['215']],
   ['２１５ｘ６５', [], ['215', '65']],
-  ['fly-ash, 7.5 MPa', ['fly', 'ash', '7.5', 'mpa'], []],
+  ['fly-ash, 7,5 MPa', ['fly', 'ash', '7.5', 'mpa'], []],
   ['2 xylem', ['2', 'xylem'], []],
 ])('%j is read as words and sides', (typed, words, sides) => {
   expect(parseSearch(typed)).toEqual({ words, sides });

@@ -31,7 +31,7 @@ const heldCatalogue = queryOptions({
 
 /** Downloads the catalogue only if it differs from the one held. Gives the version now held. */
 async function revalidate(client: QueryClient): Promise<string | undefined> {
-  const held = await client.ensureQueryData(heldCatalogue);
+  const held = await client.query(heldCatalogue);
   const readAt = Date.now();
   const changed = await api.get<Catalogue | ''>('/catalogue', undefined, {
     headers: held ? { 'If-None-Match': `W/"${held.version}"` } : {},

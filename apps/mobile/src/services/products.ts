@@ -12,8 +12,11 @@ const oneProduct = (id: string) =>
 /** The catalogue's entry stands in for a product's own reading whenever it is the newer of the two. */
 function newest(id: string, query: UseQueryResult<Product>, held: ReturnType<typeof useHeldCatalogue>) {
   const { data, dataUpdatedAt, error, isPaused, refetch } = query;
-  const listed = held && held.readAt > dataUpdatedAt ? held.items.find((each) => each.id === id) : undefined;
-  return { id, data: listed ?? data, error, isPaused: isPaused && held !== undefined, refetch };
+  const product =
+    held && held.readAt > dataUpdatedAt
+      ? (held.items.find((each) => each.id === id) ?? (data && { ...data, active: false }))
+      : data;
+  return { id, data: product, error, isPaused: isPaused && held !== undefined, refetch };
 }
 
 /** A product, on sale or not. It shows at once, and offline, if the catalogue lists it. */

@@ -48,12 +48,15 @@ export function readSurface(draft: SurfaceDraft, unit: LengthUnit, style: Number
   return { length, height, area, surface, invalid: Boolean(length.error ?? height.error ?? area.error) };
 }
 
+export const readOptions = (draft: Pick<WallDraft, 'joint_mm' | 'waste_percent'>, style: NumberStyle) => ({
+  joint: readMeasure(draft.joint_mm, 'mm', FIELDS.joint_mm, style),
+  waste: readMeasure(draft.waste_percent, '%', FIELDS.waste_percent, style),
+});
+
 /** The net area is the same whatever the brick. */
 const ANY_BRICK = { length_mm: 1, height_mm: 1 };
 
-export interface WallReading {
-  joint: Measure;
-  waste: Measure;
+interface WallReading {
   /** Missing until there is a wall to build and nothing is mistyped. */
   plan?: WallPlan;
   net_m2?: number;
@@ -64,8 +67,7 @@ export interface WallReading {
 
 export function readWall(draft: WallDraft, style: NumberStyle): WallReading {
   const { unit, skins } = draft;
-  const joint = readMeasure(draft.joint_mm, 'mm', FIELDS.joint_mm, style);
-  const waste = readMeasure(draft.waste_percent, '%', FIELDS.waste_percent, style);
+  const { joint, waste } = readOptions(draft, style);
   const walls = draft.walls.map((each) => readSurface(each, unit, style));
   const openings = draft.openings.map((each) => readSurface(each, unit, style));
   const plan = {
@@ -79,8 +81,8 @@ export function readWall(draft: WallDraft, style: NumberStyle): WallReading {
 
   const mistyped =
     Boolean(joint.error ?? waste.error) || [...walls, ...openings].some((each) => each.invalid);
-  if (mistyped || plan.walls.length === 0) return { joint, waste, faulty: mistyped };
+  if (mistyped || plan.walls.length === 0) return { faulty: mistyped };
   const { net_m2 } = estimateWall(ANY_BRICK, plan);
-  if (net_m2 <= 0) return { joint, waste, faulty: true, problem: 'The openings leave no wall to build.' };
-  return { joint, waste, plan, net_m2 };
+  if (net_m2 <= 0) return { faulty: true, problem: 'The openings leave no wall to build.' };
+  return { plan, net_m2 };
 }

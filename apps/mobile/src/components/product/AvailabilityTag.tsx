@@ -7,5 +7,5 @@ import { Tag } from '../feedback/Tag';
 export function AvailabilityTag({ product }: { product: Product }) {
   if (canBeOrdered(product)) return null;
   if (!product.active) return <Tag>No longer on sale</Tag>;
-  return <Tag tone="warning">{product.stock === 0 ? 'Out of stock' : 'Stock under minimum order'}</Tag>;
+  return <Tag tone="warning">{product.stock === 0 ? 'Out of stock' : 'Stock under minimum'}</Tag>;
 }

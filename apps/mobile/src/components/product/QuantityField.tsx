@@ -1,6 +1,6 @@
 import { formatNumber } from '@brickbid/domain/numbers';
 import { XStack, YStack } from '@tamagui/stacks';
-import { useId, useState } from 'react';
+import { memo, useId, useState } from 'react';
 
 import { useMarket } from '@/services/market';
 import { readQuantity, type OrderTerms } from '@/validators/quantity';
@@ -14,6 +14,30 @@ import { InputFrame } from '../input/InputFrame';
 import { Caption, Small } from '../text/Text';
 
 const STEPS = [100, 500, 1000] as const;
+
+const StepChips = memo(function StepChips({
+  step,
+  onChange,
+}: {
+  step: number;
+  onChange: (step: number) => void;
+}) {
+  const market = useMarket();
+  return (
+    <XStack alignItems="center" gap="$sm" flexShrink={1}>
+      <Caption flexShrink={0}>Step</Caption>
+      <YStack flexShrink={1}>
+        <ChoiceChips
+          label="Step"
+          hideLabel
+          options={STEPS.map((each) => ({ value: each, label: formatNumber(each, market) }))}
+          value={step}
+          onChange={onChange}
+        />
+      </YStack>
+    </XStack>
+  );
+});
 
 interface QuantityFieldProps {
   product: OrderTerms;
@@ -79,18 +103,7 @@ export function QuantityField({ product, value, onChange, error }: QuantityField
             onPress={() => move(step)}
           />
         </InputFrame>
-        <XStack alignItems="center" gap="$sm" flexShrink={1}>
-          <Caption flexShrink={0}>Step</Caption>
-          <YStack flexShrink={1}>
-            <ChoiceChips
-              label="Step"
-              hideLabel
-              options={STEPS.map((each) => ({ value: each, label: count(each) }))}
-              value={step}
-              onChange={setStep}
-            />
-          </YStack>
-        </XStack>
+        <StepChips step={step} onChange={setStep} />
       </XStack>
       {reading && <Caption>Read as {count(quantity)}</Caption>}
       {message ? (

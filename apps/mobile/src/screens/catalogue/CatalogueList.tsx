@@ -2,7 +2,8 @@ import { MAX_COMPARED } from '@brickbid/domain/comparison';
 import type { Product } from '@brickbid/domain/contract';
 import { formatNumber } from '@brickbid/domain/numbers';
 import { XStack, YStack } from '@tamagui/stacks';
-import { memo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { Button } from '@/components/button/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -28,7 +29,15 @@ export const CatalogueList = memo(function CatalogueList({ filters, onClearFilte
   const [sort, setSort] = useState<Sort>('price');
   const [enlarged, setEnlarged] = useState<Product>();
   const { toggle, explanation } = useTicking();
-  const matches = useMatches(catalogue.data, filters, sort) ?? [];
+  const matches = useMatches(catalogue.data, filters, useDeferredValue(sort)) ?? [];
+
+  const { refetch } = catalogue;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const renderRow = useCallback(
+    (product: Product) => <ProductRow product={product} onTick={toggle} onEnlarge={setEnlarged} />,
+    [toggle],
+  );
 
   const header = matches.length > 0 && (
     <>
@@ -52,11 +61,7 @@ export const CatalogueList = memo(function CatalogueList({ filters, onClearFilte
 
   const nothing =
     catalogue.data?.length === 0 ? (
-      <EmptyState
-        icon="cube-outline"
-        title="No bricks available yet."
-        message="They appear here as soon as they go on sale."
-      />
+      <EmptyState icon="cube-outline" title="No bricks available yet." message="Check back soon." />
     ) : (
       <EmptyState
         icon="search"
@@ -76,7 +81,7 @@ export const CatalogueList = memo(function CatalogueList({ filters, onClearFilte
         key={JSON.stringify(filters)}
         {...SMALL_BATCHES}
         data={matches}
-        renderItem={(product) => <ProductRow product={product} onTick={toggle} onEnlarge={setEnlarged} />}
+        renderItem={renderRow}
         header={header}
         ListFooterComponent={
           <YStack flexGrow={1} paddingTop={matches.length > 0 ? '$sm' : 0}>

@@ -39,7 +39,7 @@ export function searchIndex(products: Product[]): Index {
 
 /** The beginnings of words that a typed word may stand for. */
 function readingsOf(typed: string, { words, fuse }: Index): string[] {
-  if (/\d/.test(typed)) return [typed.replace(',', '.')];
+  if (/\d/.test(typed)) return [typed];
   const singular = typed.replace(/(...)s$/, '$1');
   if (words.some((word) => word.startsWith(singular)) || typed.length < 2) return [singular];
   if (typed.length < SHORTEST_MISSPELLING || typed.length > LONGEST_MISSPELLING) {

@@ -8,7 +8,7 @@ import { checkoutLink } from '@/components/product/checkout-link';
 import { Caption, Small } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
 import { useWall } from '../product/wall/useWall';
-import { LabelSlot, Line, Slot } from './Grid';
+import { fitted, LabelSlot, Line, Slot } from './Grid';
 
 /** A button under each column: for the wall's count, or without a wall for the minimum order. */
 export function OrderBar({ products }: { products: Product[] }) {
@@ -33,7 +33,7 @@ export function OrderBar({ products }: { products: Product[] }) {
               <Caption textAlign="center">{product.active ? 'Not enough stock' : 'Not on sale'}</Caption>
             ) : (
               <>
-                <Small bold textAlign="center">
+                <Small {...fitted(formatMoney(cost, market))} bold textAlign="center">
                   {formatMoney(cost, market)}
                 </Small>
                 <Caption textAlign="center" marginTop={-2}>

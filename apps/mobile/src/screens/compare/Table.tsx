@@ -1,15 +1,17 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import { memo } from 'react';
+import { Platform } from 'react-native';
 import { Section } from '@/components/card/Section';
 import { Icon } from '@/components/icon/Icon';
 import { Caption, Muted, Small } from '@/components/text/Text';
-import { LabelSlot, Line, Slot } from './Grid';
+import { fitted, LabelSlot, Line, Slot } from './Grid';
 import type { Cell, Row } from './rows';
 
 const Value = memo(function Value({ of, text, note, best, warning }: Cell) {
   return (
     <Slot
       role="cell"
+      {...Platform.select({ native: { accessible: true } })}
       aria-label={[`${of}: ${text}`, note, best && 'best'].filter(Boolean).join(', ')}
       alignItems="center"
       padding="$xs"
@@ -17,7 +19,13 @@ const Value = memo(function Value({ of, text, note, best, warning }: Cell) {
       backgroundColor={best ? '$brandSoft' : 'transparent'}
       $narrow={{ paddingHorizontal: '$xxs' }}
     >
-      <Small bold={best} maxWidth="100%" textAlign="center" color={warning ? '$accentText' : '$ink'}>
+      <Small
+        {...fitted(text)}
+        bold={best}
+        maxWidth="100%"
+        textAlign="center"
+        color={warning ? '$accentText' : '$ink'}
+      >
         {text}
       </Small>
       {note && (

@@ -67,7 +67,7 @@ export function ProductForm({ title, saved, status, children }: ProductFormProps
               key={name}
               flexGrow={1}
               flexShrink={1}
-              flexBasis={scalable(name.endsWith('_mm') ? 96 : 120)}
+              flexBasis={scalable(120)}
               $roomy={{ flexBasis: '30%' }}
             >
               <FormNumberField

@@ -2,7 +2,7 @@ import type { Product } from '@brickbid/domain/contract';
 import { formatMoney } from '@brickbid/domain/money';
 import { formatNumber } from '@brickbid/domain/numbers';
 import { formatSize } from '@brickbid/domain/product-facts';
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useDeferredValue, useState } from 'react';
 import { Button } from '@/components/button/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -24,16 +24,13 @@ function Row({ product }: { product: Product }) {
       href={`/operator/products/${product.id}`}
       title={product.name}
       dimmed={!product.active}
-      chevron={false}
       leading={<ProductPicture url={product.image_urls[0]} size={size.thumbnail} />}
-      trailing={
-        <>
-          <Price>{formatMoney(product.unit_price_minor, market)}</Price>
-          <Caption>{formatNumber(product.stock, market)} in stock</Caption>
-        </>
-      }
     >
       <Caption>{formatSize(product)}</Caption>
+      <XStack flexWrap="wrap" alignItems="baseline" columnGap="$sm">
+        <Caption>{formatNumber(product.stock, market)} in stock</Caption>
+        <Price flexGrow={1}>{formatMoney(product.unit_price_minor, market)}</Price>
+      </XStack>
       <AvailabilityTag product={product} />
     </ListRow>
   );

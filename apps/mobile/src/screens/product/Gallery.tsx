@@ -37,7 +37,14 @@ export const Gallery = memo(function Gallery({ product: { name, image_urls } }: 
               onPress={() => setEnlarged(url)}
             >
               <ProductPicture url={url} size={width} height={width / ASPECT} borderRadius={0} />
-              <View position="absolute" top="$md" right="$md">
+              <View
+                position="absolute"
+                top="$sm"
+                right="$sm"
+                padding={6}
+                borderRadius="$pill"
+                backgroundColor="$card"
+              >
                 <Icon name="expand-outline" />
               </View>
             </Tappable>

@@ -5,10 +5,12 @@ import { memo } from 'react';
 import { Card, Divider } from '@/components/card/Card';
 import { AvailabilityTag } from '@/components/product/AvailabilityTag';
 import { FACTS } from '@/components/product/facts';
-import { Caption, Muted, Price } from '@/components/text/Text';
+import { Body, Caption, Muted, Price } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
 import { CompareRow } from './CompareRow';
 import { Gallery } from './Gallery';
+
+const NAME_FITTING_HEADER = 36;
 
 const PRICES = [
   { fact: FACTS.unitPrice, per: 'per brick' },
@@ -22,6 +24,7 @@ export const Overview = memo(function Overview({ product }: { product: Product }
     <Card flush>
       <Gallery product={product} />
       <YStack gap="$md" padding="$lg">
+        {product.name.length > NAME_FITTING_HEADER && <Body bold>{product.name}</Body>}
         <XStack flexWrap="wrap" justifyContent="space-between" columnGap="$md" rowGap="$sm">
           {PRICES.map(({ fact, per }) => (
             <YStack key={per} maxWidth="100%">

@@ -3,6 +3,7 @@ import { canBeOrdered } from '@brickbid/domain/product-facts';
 import { useMedia } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { Button } from '@/components/button/Button';
 import { QueryView } from '@/components/feedback/QueryView';
 import { Screen } from '@/components/layout/Screen';
@@ -28,6 +29,8 @@ export function ProductScreen() {
 function ProductDetail({ product }: { product: Product }) {
   const { roomy } = useMedia();
   const { typed, setTyped, quantity, problem, working, followWall } = useQuantity(product);
+  // The working may follow a keystroke; the quantity and its subtotal never lag.
+  const settledWorking = useDeferredValue(working);
   const specifications = <Specifications product={product} />;
 
   const footer = canBeOrdered(product) ? (
@@ -49,7 +52,7 @@ function ProductDetail({ product }: { product: Product }) {
           {product.active && (
             <>
               <WallCalculator>
-                {working && <WallWorking {...working} />}
+                {settledWorking && <WallWorking {...settledWorking} />}
                 {working && working.estimate.quantity !== quantity && (
                   <Button small variant="outline" onPress={followWall}>
                     Use this count

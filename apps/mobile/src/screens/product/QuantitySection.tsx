@@ -2,6 +2,7 @@ import type { Product } from '@brickbid/domain/contract';
 import { formatNumber } from '@brickbid/domain/numbers';
 import { weightKg } from '@brickbid/domain/pricing';
 import { formatTonnes, wallAreaM2 } from '@brickbid/domain/product-facts';
+import { memo, useDeferredValue } from 'react';
 import { Divider } from '@/components/card/Card';
 import { Section } from '@/components/card/Section';
 import { FactRow } from '@/components/list/FactRow';
@@ -16,11 +17,13 @@ interface QuantitySectionProps {
   onChange: (typed: string) => void;
 }
 
-export function QuantitySection({ product, typed, quantity, onChange }: QuantitySectionProps) {
+const Amounts = memo(function Amounts({
+  product,
+  quantity,
+}: Pick<QuantitySectionProps, 'product' | 'quantity'>) {
   const market = useMarket();
   return (
-    <Section title="Quantity">
-      <QuantityField product={product} value={typed} onChange={onChange} />
+    <>
       <Divider />
       <FactRow
         label="Total weight"
@@ -34,6 +37,15 @@ export function QuantitySection({ product, typed, quantity, onChange }: Quantity
       {[FACTS.minOrder, FACTS.stock].map(({ label, text }) => (
         <FactRow key={label} label={label} value={text(product, market)} />
       ))}
+    </>
+  );
+});
+
+export function QuantitySection({ product, typed, quantity, onChange }: QuantitySectionProps) {
+  return (
+    <Section title="Quantity">
+      <QuantityField product={product} value={typed} onChange={onChange} />
+      <Amounts product={product} quantity={useDeferredValue(quantity)} />
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import type { Product } from '@brickbid/domain/contract';
 import { formatNumber } from '@brickbid/domain/numbers';
 import { estimateWall } from '@brickbid/domain/wall';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useMarket } from '@/services/market';
 import type { WallDraft } from '@/stores/wall';
 import { readQuantity } from '@/validators/quantity';
@@ -13,7 +13,8 @@ export function useQuantity(product: Product) {
   const { draft, plan, faulty } = useWall();
   const [byHand, setByHand] = useState<{ typed: string; wall: WallDraft }>();
 
-  const estimate = plan && estimateWall(product, plan);
+  const working = useMemo(() => plan && { plan, estimate: estimateWall(product, plan) }, [product, plan]);
+  const estimate = working?.estimate;
   // A mistake in the wall must not quietly turn the order into the minimum.
   const suggested = faulty ? '' : formatNumber(estimate?.quantity ?? product.min_order, market);
   const typed = byHand && (byHand.wall === draft || !estimate) ? byHand.typed : suggested;
@@ -23,6 +24,6 @@ export function useQuantity(product: Product) {
     typed,
     setTyped: (text: string) => setByHand({ typed: text, wall: draft }),
     followWall: () => setByHand(undefined),
-    working: estimate && { plan, estimate },
+    working,
   };
 }

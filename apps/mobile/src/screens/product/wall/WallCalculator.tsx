@@ -12,23 +12,45 @@ import { WallOptions } from './WallOptions';
 
 const NOUNS = { walls: 'Wall', openings: 'Opening' };
 
-const AddChip = memo(function AddChip({ kind, full }: { kind: SurfaceKind; full: boolean }) {
+interface SurfaceButtonsProps extends Record<SurfaceKind, number> {
+  started: boolean;
+}
+
+const SurfaceButtons = memo(function SurfaceButtons({ started, ...counts }: SurfaceButtonsProps) {
   return (
-    <Chip
-      icon="add"
-      aria-label={`Add ${NOUNS[kind].toLowerCase()}`}
-      disabled={full}
-      onPress={() => addSurface(kind)}
-    >
-      {NOUNS[kind]}
-    </Chip>
+    <XStack flexWrap="wrap" gap="$sm">
+      {(['walls', 'openings'] as const).map((kind) => (
+        <Chip
+          key={kind}
+          icon="add"
+          aria-label={`Add ${NOUNS[kind].toLowerCase()}`}
+          disabled={counts[kind] >= MAX_SURFACES}
+          onPress={() => addSurface(kind)}
+        >
+          {NOUNS[kind]}
+        </Chip>
+      ))}
+      {started && (
+        <Button
+          small
+          variant="quiet"
+          aria-label="Clear the wall"
+          marginLeft="auto"
+          marginRight={-12}
+          onPress={clearWall}
+        >
+          Clear
+        </Button>
+      )}
+    </XStack>
   );
 });
 
 /** Edits the builder's wall. The children show what it comes to. */
 export function WallCalculator({ children }: PropsWithChildren) {
   const { draft, problem } = useWall();
-  const started = [...draft.walls, ...draft.openings].some((each) => each.length || each.height || each.area);
+  const { walls, openings, ...options } = draft;
+  const started = [...walls, ...openings].some((each) => each.length || each.height || each.area);
 
   const fieldsOf = (kind: SurfaceKind) =>
     draft[kind].map((surface, at, all) => (
@@ -46,24 +68,9 @@ export function WallCalculator({ children }: PropsWithChildren) {
     <Section title="Wall calculator">
       {fieldsOf('walls')}
       {fieldsOf('openings')}
-      <XStack flexWrap="wrap" gap="$sm">
-        <AddChip kind="walls" full={draft.walls.length >= MAX_SURFACES} />
-        <AddChip kind="openings" full={draft.openings.length >= MAX_SURFACES} />
-        {started && (
-          <Button
-            small
-            variant="quiet"
-            aria-label="Clear the wall"
-            marginLeft="auto"
-            marginRight={-12}
-            onPress={clearWall}
-          >
-            Clear
-          </Button>
-        )}
-      </XStack>
+      <SurfaceButtons walls={walls.length} openings={openings.length} started={started} />
       <Divider />
-      <WallOptions />
+      <WallOptions {...options} />
       {problem && <Notice tone="danger">{problem}</Notice>}
       {children}
     </Section>

@@ -1,15 +1,15 @@
 import { formatNumber, type NumberStyle } from '@brickbid/domain/numbers';
 import type { LengthUnit, WallPlan } from '@brickbid/domain/wall';
 import { XStack, YStack } from '@tamagui/stacks';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Tappable } from '@/components/button/Tappable';
 import { Icon } from '@/components/icon/Icon';
 import { SegmentedControl } from '@/components/input/SegmentedControl';
 import { Caption, Small } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
-import { changeWall } from '@/stores/wall';
+import { changeWall, type SurfaceKind, type WallDraft } from '@/stores/wall';
+import { readOptions } from '@/validators/wall';
 import { MeasureField } from './MeasureField';
-import { useWall } from './useWall';
 
 const SKINS = [
   { value: 1, label: 'One skin' },
@@ -32,9 +32,9 @@ export const describeOptions = (
   ].join(' · ');
 
 /** The settings that few walls change, folded into a line that states them. */
-export function WallOptions() {
+export const WallOptions = memo(function WallOptions(draft: Omit<WallDraft, SurfaceKind>) {
   const market = useMarket();
-  const { draft, joint, waste } = useWall();
+  const { joint, waste } = readOptions(draft, market);
   const [opened, setOpened] = useState(false);
   const mistyped = Boolean(joint.error ?? waste.error);
   const open = opened || mistyped;
@@ -99,4 +99,4 @@ export function WallOptions() {
       )}
     </YStack>
   );
-}
+});

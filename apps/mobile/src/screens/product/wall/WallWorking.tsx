@@ -1,10 +1,17 @@
 import { formatNumber } from '@brickbid/domain/numbers';
 import type { WallEstimate, WallPlan } from '@brickbid/domain/wall';
 import { YStack } from '@tamagui/stacks';
+import { memo } from 'react';
 import { FactRow } from '@/components/list/FactRow';
 import { useMarket } from '@/services/market';
 
-export function WallWorking({ plan, estimate }: { plan: WallPlan; estimate: WallEstimate }) {
+export const WallWorking = memo(function WallWorking({
+  plan,
+  estimate,
+}: {
+  plan: WallPlan;
+  estimate: WallEstimate;
+}) {
   const market = useMarket();
   const figure = (value: number) => formatNumber(value, market, 2);
   const skins = plan.skins > 1 ? ` × ${plan.skins} skins` : '';
@@ -36,4 +43,4 @@ export function WallWorking({ plan, estimate }: { plan: WallPlan; estimate: Wall
       <FactRow total label="Bricks needed" value={figure(estimate.quantity)} />
     </YStack>
   );
-}
+});
