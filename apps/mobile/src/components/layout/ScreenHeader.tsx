@@ -2,6 +2,8 @@ import { View } from '@tamagui/core';
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { scalable } from '@/styles/fonts';
+
 import { IconButton } from '../button/IconButton';
 import { Heading, Muted, Title } from '../text/Text';
 import { Column } from './Column';
@@ -16,6 +18,9 @@ export interface ScreenHeaderProps {
   /** Stays under the title while the content scrolls: a search field, tabs. */
   toolbar?: ReactNode;
 }
+
+/** With less, as with large text, `right` drops under the title. */
+const TITLE_ROOM = scalable(120);
 
 function goBack(back: Href | (() => void)) {
   if (typeof back === 'function') back();
@@ -32,13 +37,15 @@ export function ScreenHeader({ title, subtitle, back, right, toolbar }: ScreenHe
           {back && (
             <IconButton icon="chevron-back" label="Back" marginLeft={-12} onPress={() => goBack(back)} />
           )}
-          <View flex={1}>
-            <Name render="h1" numberOfLines={2}>
-              {title}
-            </Name>
-            {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
+          <View flex={1} flexDirection="row" flexWrap="wrap" alignItems="center" gap="$xs">
+            <View flexGrow={1} flexShrink={1} flexBasis={TITLE_ROOM}>
+              <Name render="h1" numberOfLines={2}>
+                {title}
+              </Name>
+              {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
+            </View>
+            {right}
           </View>
-          {right}
         </Column>
         {toolbar && <Column gap="$xs">{toolbar}</Column>}
       </View>

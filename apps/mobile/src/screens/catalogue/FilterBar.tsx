@@ -37,7 +37,7 @@ export const PriceFilter = memo(function PriceFilter({
         icon="funnel-outline"
         selected={summary !== undefined}
         flexShrink={1}
-        maxWidth="55%"
+
         aria-label={summary && `Price range: ${summary}`}
         onPress={() => setOpen(true)}
       >

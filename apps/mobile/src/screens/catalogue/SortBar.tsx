@@ -18,11 +18,11 @@ export const SortBar = memo(function SortBar({
   onChange: (sort: Sort) => void;
 }) {
   return (
-    <XStack alignItems="center" gap="$sm">
+    <XStack flexWrap="wrap" alignItems="center" gap="$sm">
       <Muted flexShrink={0} $narrow={{ display: 'none' }}>
         Sort by
       </Muted>
-      <YStack flex={1}>
+      <YStack flexShrink={1}>
         <ChoiceChips hideLabel label="Sort by" options={SORTS} value={sort} onChange={onChange} />
       </YStack>
     </XStack>

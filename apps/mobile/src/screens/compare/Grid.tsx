@@ -15,11 +15,3 @@ export const Line = styled(View, {
 export const LabelSlot = styled(View, { width: '100%', $roomy: { width: LABEL_WIDTH } });
 
 export const Slot = styled(View, { flexGrow: 1, flexShrink: 1, flexBasis: 0, minWidth: 0 });
-
-const LONG_FIGURE = 10;
-
-/** Smaller type for a large amount, which would otherwise break in a phone's column. */
-export const fitted = (text: string) =>
-  text.length > LONG_FIGURE &&
-  /\d/.test(text) &&
-  ({ fontSize: '$caption', letterSpacing: -0.4, $roomy: { fontSize: '$small', letterSpacing: 0 } } as const);

@@ -8,7 +8,8 @@ import { checkoutLink } from '@/components/product/checkout-link';
 import { Caption, Small } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
 import { useWall } from '../product/wall/useWall';
-import { fitted, LabelSlot, Line, Slot } from './Grid';
+import { fitted } from './fitted';
+import { LabelSlot, Line, Slot } from './Grid';
 
 /** A button under each column: for the wall's count, or without a wall for the minimum order. */
 export function OrderBar({ products }: { products: Product[] }) {

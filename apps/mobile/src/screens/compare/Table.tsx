@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 import { Section } from '@/components/card/Section';
 import { Icon } from '@/components/icon/Icon';
 import { Caption, Muted, Small } from '@/components/text/Text';
-import { fitted, LabelSlot, Line, Slot } from './Grid';
+import { fitted } from './fitted';
+import { LabelSlot, Line, Slot } from './Grid';
 import type { Cell, Row } from './rows';
 
 const Value = memo(function Value({ of, text, note, best, warning }: Cell) {
