@@ -1,4 +1,3 @@
-import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { authRoutes } from './accounts/auth-routes';
 import { accountOperatorRoutes } from './accounts/operator-routes';
@@ -32,7 +31,7 @@ import type { Sweep } from './platform/sweeps';
 import { cleanUpSweep } from './privacy/clean-up';
 import { privacyRoutes } from './privacy/routes';
 import { deletionSweep } from './privacy/watch';
-import { MAX_FRAME_BYTES, socketRoutes } from './realtime/routes';
+import { allowSockets, socketRoutes } from './realtime/routes';
 
 const ROUTES: Routes[] = [
   marketRoutes,
@@ -72,13 +71,13 @@ export async function assembleApp(
 ): Promise<void> {
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(errorHandler(platform));
-  await addSecurityHeaders(app, platform.settings);
+  addSecurityHeaders(app, platform.settings);
   await serveWebApp(app, platform.settings.webDir);
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await allowSockets(app);
 
   await app.register(
     async (api: Api) => {
-      await addApiPlugins(api, platform.settings);
+      await addApiPlugins(api, platform);
       enforceAccess(api, platform);
       await publishOpenApi(api);
       for (const routes of [...ROUTES, ...extraRoutes]) routes(api, platform);

@@ -1,6 +1,10 @@
 import { Command, Option } from 'commander';
 import { version } from '../../../package.json';
+import type { ListOptions } from './backup/erasures';
+import { explain } from './cli/explain';
 import {
+  ignoreBlankVariables,
+  switchOption,
   withServingOptions,
   withStorageOptions,
   type ServingOptions,
@@ -16,9 +20,7 @@ const program = new Command('brickbid')
 withStorageOptions(withServingOptions(program.command('serve')))
   .description('serve the API, the socket and the web app on one port')
   .addOption(
-    new Option('--stand-in', 'an empty in-memory market with fixed tokens, for tests').env(
-      'BRICKBID_STAND_IN',
-    ),
+    switchOption('--stand-in', 'an empty in-memory market with fixed tokens, for tests', 'BRICKBID_STAND_IN'),
   )
   .action(async (options: ServingOptions & StorageOptions) => (await import('./cli/serve')).serve(options));
 
@@ -32,11 +34,30 @@ withStorageOptions(program.command('operator').description('manage operators').c
     (await import('./cli/add-operator')).addOperator(email, options),
   );
 
-function explain(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  const { code, port } = error as NodeJS.ErrnoException & { port?: number };
-  if (code === 'EADDRINUSE') return `port ${port} is taken. Choose another with --port.`;
-  return error.message || (code ?? error.name);
-}
+withStorageOptions(program.command('backup <file>'))
+  .description('save the market and its photos to one file, also while it is served')
+  .action(async (file: string, options: StorageOptions) =>
+    (await import('./cli/backups')).backUpTo(file, options),
+  );
+
+withStorageOptions(program.command('restore <file>'))
+  .description('fill an empty folder and database from a backup of either engine')
+  .addOption(
+    new Option('--erased <file>', "the latest copy of the market's erased-accounts.txt").env(
+      'BRICKBID_ERASED',
+    ),
+  )
+  .addOption(
+    switchOption('--without-erased-list', 'go on if no such list is found', 'BRICKBID_WITHOUT_ERASED_LIST'),
+  )
+  .action(async (file: string, options: StorageOptions & ListOptions) =>
+    (await import('./cli/backups')).restoreFrom(file, options),
+  );
+
+// All that is written holds personal data, so it is for this user alone.
+process.umask(0o077);
+// The log may be on the disk that has filled up, and that mustn't end the server.
+process.stderr.on('error', () => undefined);
+ignoreBlankVariables();
 
 await program.parseAsync().catch((error: unknown) => program.error(`error: ${explain(error)}`));

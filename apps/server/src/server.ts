@@ -1,8 +1,9 @@
 import type { AddressInfo } from 'node:net';
-import Fastify, { LogController } from 'fastify';
+import { SECOND } from '@brickbid/domain/time';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { assembleApp, SWEEPS } from './app';
 import type { Routes } from './platform/http/api';
-import { MAX_BODY_BYTES } from './platform/http/errors';
+import { MAX_BODY_BYTES, refuseAddress, refuseConnection } from './platform/http/errors';
 import { loggerOptions, type LogStream } from './platform/log';
 import { openPlatform, type Platform, type Substitutes } from './platform/platform';
 import type { Settings } from './platform/settings';
@@ -37,6 +38,19 @@ function urlOf({ address, family, port }: AddressInfo): string {
   return `http://${host}:${port}`;
 }
 
+/** Longer than a payment can take, and shorter than a service manager's usual patience. */
+const TIME_TO_DRAIN = 25 * SECOND;
+
+async function drain(app: FastifyInstance, sweepsStopped: Promise<void>): Promise<void> {
+  // Node closes only the connections that are idle at first; one that was busy would be kept alive.
+  const closingIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const givingUp = setTimeout(() => app.server.closeAllConnections(), TIME_TO_DRAIN);
+  await Promise.all([app.close(), sweepsStopped]).finally(() => {
+    clearInterval(closingIdle);
+    clearTimeout(givingUp);
+  });
+}
+
 export async function startServer(settings: Settings, extras: Extras = {}): Promise<RunningServer> {
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, extras.logStream),
@@ -45,6 +59,10 @@ export async function startServer(settings: Settings, extras: Extras = {}): Prom
     // Long enough for the largest photo on a poor signal.
     requestTimeout: 300_000,
     trustProxy: settings.trustProxy ?? false,
+    frameworkErrors: refuseAddress,
+    clientErrorHandler: refuseConnection,
+    // A request that has already arrived is served, and its connection then closed.
+    return503OnClosing: false,
   });
   const platform = await openPlatform(settings, app.log, extras);
 
@@ -62,7 +80,7 @@ export async function startServer(settings: Settings, extras: Extras = {}): Prom
     url: urlOf(app.server.address() as AddressInfo),
     platform,
     async close() {
-      await Promise.all([app.close(), stopSweeps()]);
+      await drain(app, stopSweeps());
       await platform.engine.close();
     },
   };

@@ -1,7 +1,8 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import type { Settings } from '../platform/settings';
+import type { Storage } from '../platform/database/open';
 import type { ThrowawaySettings } from '../stand-in/throwaway';
 
 const wholeNumberUpTo = (max: number) => (typed: string) => {
@@ -15,6 +16,29 @@ const matching = (pattern: RegExp, advice: string) => (typed: string) => {
   return typed.trim();
 };
 
+const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
+function proxyAddresses(typed: string): string {
+  const addresses = typed.split(/[\s,]+/).filter(Boolean);
+  if (!addresses.every((each) => PROXY_RANGES.includes(each) || isIP(each.replace(/\/\d+$/, ''))))
+    throw new InvalidArgumentError('Use addresses or ranges, such as 127.0.0.1,10.0.0.0/8.');
+  return addresses.join(',');
+}
+
+/** Commander would take any value of the variable for "on", even "false". */
+export function switchOption(flag: string, description: string, variable: string): Option {
+  const isOn = /^(1|true|yes|on)$/i.test(process.env[variable]?.trim() ?? '');
+  return new Option(flag, `${description} (env: ${variable}=1)`).default(isOn || undefined);
+}
+
+/** A blank line in a settings file means the default. Taken as it is, a blank host would be every address. */
+export function ignoreBlankVariables(): void {
+  for (const [name, value] of Object.entries(process.env)) {
+    const isOurs = /^(BRICKBID_.*|PORT|DATABASE_URL)$/.test(name);
+    if (isOurs && !value?.trim()) Reflect.deleteProperty(process.env, name);
+  }
+}
+
 export interface StorageOptions {
   data: string;
   database?: string;
@@ -25,12 +49,13 @@ export function withStorageOptions(command: Command): Command {
     .addOption(
       new Option('--data <dir>', 'folder for the SQLite file, photos and secret')
         .env('BRICKBID_DATA')
+        .argParser(matching(/\S/, 'Name a folder.'))
         .default('data'),
     )
     .addOption(new Option('--database <url>', 'PostgreSQL URL, in place of SQLite').env('DATABASE_URL'));
 }
 
-export function storageSettings({ data, database }: StorageOptions): Pick<Settings, 'dataDir' | 'database'> {
+export function storageSettings({ data, database }: StorageOptions): Storage {
   // Checked here, because commander would echo the value, and with it the password.
   if (database && !/^postgres(ql)?:\/\//.test(database))
     throw new Error('The database URL must start with postgres://');
@@ -54,14 +79,17 @@ export function withServingOptions(command: Command): Command {
       .env('PORT')
       .argParser(wholeNumberUpTo(65535))
       .default(3000),
-    new Option('--host <address>', 'address to listen on').env('BRICKBID_HOST').default('127.0.0.1'),
+    new Option('--host <address>', 'address to listen on')
+      .env('BRICKBID_HOST')
+      .argParser(matching(/^\S+$/, 'Use an address, or 0.0.0.0 for all of them.'))
+      .default('127.0.0.1'),
     new Option('--rate-limit <n>', 'requests a minute per caller; 0 lifts it')
       .env('BRICKBID_RATE_LIMIT')
       .argParser(wholeNumberUpTo(1e9))
       .default(1200),
-    new Option('--trust-proxy <addresses>', 'proxies whose forwarding headers are believed').env(
-      'BRICKBID_TRUST_PROXY',
-    ),
+    new Option('--trust-proxy <addresses>', 'proxies whose forwarding headers are believed')
+      .env('BRICKBID_TRUST_PROXY')
+      .argParser(proxyAddresses),
     new Option('--tiles <url>', 'map tile URL with {z}, {x} and {y}')
       .env('BRICKBID_TILES')
       .argParser(

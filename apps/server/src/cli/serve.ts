@@ -1,4 +1,5 @@
 import { issueSetupCode } from '../accounts/codes';
+import { lockFolder } from '../platform/folder-lock';
 import { startServer } from '../server';
 import { startStandIn } from '../stand-in/stand-in';
 import { servingSettings, storageSettings, type ServingOptions, type StorageOptions } from './options';
@@ -10,10 +11,14 @@ export async function serve(options: ServingOptions & StorageOptions & { standIn
       'This is the stand-in: nothing is kept.',
     ]);
   }
-  const server = await startServer({ ...servingSettings(options), ...storageSettings(options) });
+  const storage = storageSettings(options);
+  // SQLite carries no events between processes, so a second server's sockets would miss this one's.
+  const unlock = storage.database ? undefined : await lockFolder(storage.dataDir);
+  const server = await startServer({ ...servingSettings(options), ...storage });
   const code = await issueSetupCode(server.platform.db);
-  return runUntilStopped(
+  await runUntilStopped(
     server,
     code ? [`Create the first operator at ${server.url}/setup?code=${code}`] : [],
   );
+  unlock?.();
 }

@@ -1,20 +1,36 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { AccessClaims } from '@brickbid/domain/contract';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { errorCode } from './database/engine';
 
-/** Reads the signing secret, made at first start. Linking makes that safe for servers starting at once. */
+export const SECRET_FILE = 'secret';
+const LEAST_SECRET_LENGTH = 32;
+
+/** Linking a finished draft makes this safe in a crash, and for servers that start at once. */
+async function createSecret(file: string): Promise<void> {
+  const draft = `${file}.${randomBytes(6).toString('hex')}`;
+  try {
+    await writeFile(draft, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
+    await link(draft, file);
+  } catch (error) {
+    if (errorCode(error) !== 'EEXIST') throw error;
+  } finally {
+    await rm(draft, { force: true });
+  }
+}
+
+/** Reads the signing secret, which is made at first start. */
 export async function loadSecret(dataDir: string): Promise<string> {
-  const file = join(dataDir, 'secret');
-  return readFile(file, 'utf8').catch(async () => {
-    const secret = randomBytes(32).toString('base64url');
-    const draft = `${file}.${randomBytes(6).toString('hex')}`;
-    await writeFile(draft, secret, { mode: 0o600, flush: true });
-    await link(draft, file).catch(() => undefined);
-    await rm(draft);
-    return readFile(file, 'utf8');
-  });
+  const file = join(dataDir, SECRET_FILE);
+  if (!existsSync(file)) await createSecret(file);
+  const secret = (await readFile(file, 'utf8')).trim();
+  if (secret.length < LEAST_SECRET_LENGTH) {
+    throw new Error(`${file} is too short to be safe. Delete it, and a new one is made.`);
+  }
+  return secret;
 }
 
 export interface TokenKind<Claims> {

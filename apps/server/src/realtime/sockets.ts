@@ -4,7 +4,7 @@ import type { WebSocket } from '@fastify/websocket';
 /** A socket that has fallen this far behind isn't reading, and would hold the memory for good. */
 const MOST_UNSENT_BYTES = 1024 * 1024;
 
-export const CLOSE = { unauthorised: 4401, tryAgain: 1013 } as const;
+export const CLOSE = { goingAway: 1001, pastLimit: 1008, tryAgain: 1013, unauthorised: 4401 } as const;
 
 /** The signed-in sockets of this process, by user. */
 export class Sockets {
@@ -16,6 +16,10 @@ export class Sockets {
 
   has(userId: string): boolean {
     return this.#byUser.has(userId);
+  }
+
+  countOf(userId: string): number {
+    return this.#byUser.get(userId)?.size ?? 0;
   }
 
   add(userId: string, sessionId: string, socket: WebSocket): void {

@@ -1,4 +1,5 @@
 import { Refusal } from '@brickbid/domain/contract';
+import { MAX_PHOTO_BYTES } from '@brickbid/domain/fields';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { version } from '../../../../../package.json';
@@ -10,6 +11,22 @@ const whoMay = (access: Access = 'public') =>
     : access === 'signed_in'
       ? 'For anyone signed in.'
       : `For: ${access.join(', ')}.`;
+
+/** The upload is streamed, so it has no schema of its own to publish. */
+const UPLOAD = {
+  consumes: ['multipart/form-data'],
+  body: {
+    type: 'object',
+    required: ['file'],
+    properties: {
+      file: {
+        type: 'string',
+        format: 'binary',
+        description: `A JPEG, PNG or WebP photo of up to ${MAX_PHOTO_BYTES / 2 ** 20} MB.`,
+      },
+    },
+  },
+};
 
 /** Publishes every route that is added after it, with its access rule and the form of a refusal. */
 export async function publishOpenApi(api: Api): Promise<void> {
@@ -24,10 +41,13 @@ export async function publishOpenApi(api: Api): Promise<void> {
       const access = route.route.config?.access;
       const response = { ...(route.schema.response as object | undefined), '4xx': Refusal };
       const security = access === 'public' ? [] : [{ bearer: [] }];
-      return jsonSchemaTransform({
+      const description = [route.schema.description, whoMay(access)].filter(Boolean).join(' ');
+      const described = jsonSchemaTransform({
         ...route,
-        schema: { ...route.schema, description: whoMay(access), security, response },
+        schema: { ...route.schema, description, security, response },
       });
+      const isUpload = route.route.method === 'POST' && route.url === `${API_PREFIX}/photos`;
+      return isUpload ? { ...described, schema: { ...described.schema, ...UPLOAD } } : described;
     },
   });
 

@@ -1,18 +1,19 @@
 import { MINUTE, SECOND } from '@brickbid/domain/time';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+import type { Platform } from '../platform';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
-import type { Caller } from './api';
+import { COMPRESS_FROM_BYTES } from './cached-reply';
 
 /** The browser may load nothing from another host but the operator's map tiles. */
-export async function addSecurityHeaders(app: FastifyInstance, { mapTiles }: Settings): Promise<void> {
+export function addSecurityHeaders(app: FastifyInstance, { mapTiles }: Settings): void {
   const tileOrigin = mapTiles && /^https?:\/\/[^/]+/.exec(mapTiles.url)?.[0].replace('{s}', '*');
-  await app.register(helmet, {
+  const setHeaders = helmet({
     // Tile servers ask to be told which site is calling.
     referrerPolicy: { policy: 'strict-origin' },
     contentSecurityPolicy: {
@@ -29,21 +30,59 @@ export async function addSecurityHeaders(app: FastifyInstance, { mapTiles }: Set
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
 
-/** Clients often send a JSON content type on a request that has no body. */
-function allowEmptyJson(api: FastifyInstance): void {
+const MAX_NESTING = 16;
+
+const nestsDeeperThan = (levels: number, value: unknown): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner)));
+
+const tooDeep = () =>
+  new Refusal(422, { reason: 'too_deep', message: `JSON can nest up to ${MAX_NESTING} levels deep.` });
+
+function readJsonBodies(api: FastifyInstance): void {
   const parse = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parse(request, body, done),
-  );
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
+    // Clients often send a JSON content type on a request that has no body.
+    if (text === '') return done(null, undefined);
+    return parse(request, text, (error, body: unknown) =>
+      done(error ?? (nestsDeeperThan(MAX_NESTING, body) ? tooDeep() : null), body),
+    );
+  });
 }
 
-export async function addApiPlugins(api: FastifyInstance, settings: Settings): Promise<void> {
-  allowEmptyJson(api);
+/** Counts a person by their account, since a whole crew may share one address. */
+async function limitRate(api: FastifyInstance, platform: Platform): Promise<void> {
+  await api.register(rateLimit, {
+    global: false,
+    max: platform.settings.rateLimit,
+    timeWindow: MINUTE,
+    cache: 50_000,
+    keyGenerator: (request) =>
+      platform.tokens.access.read(request.headers.authorization?.split(' ').at(-1) ?? '')?.sub ?? request.ip,
+    allowList: (request) => request.routeOptions.config.rateLimit === false,
+    errorResponseBuilder: (_, { ttl }) =>
+      new Refusal(429, {
+        reason: 'too_many_requests',
+        message: `Too many requests. Try again in ${Math.ceil(ttl / SECOND)} s.`,
+      }),
+  });
+  // Ahead of the access check, so that what it refuses is counted too, and a flood costs no query.
+  api.addHook('onRequest', api.rateLimit());
+}
+
+export async function addApiPlugins(api: FastifyInstance, platform: Platform): Promise<void> {
+  readJsonBodies(api);
   await api.register(cookie);
   await api.register(multipart);
-  await api.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
+  });
 
   // What a reply holds must not outlive a sign-out in a browser's cache.
   api.addHook('onRequest', (_, reply, done) => {
@@ -51,16 +90,5 @@ export async function addApiPlugins(api: FastifyInstance, settings: Settings): P
     done();
   });
 
-  if (settings.rateLimit === 0) return;
-  await api.register(rateLimit, {
-    max: settings.rateLimit,
-    timeWindow: MINUTE,
-    cache: 50_000,
-    keyGenerator: (request: FastifyRequest) => (request.caller as Caller | undefined)?.id ?? request.ip,
-    errorResponseBuilder: (_, { ttl }) =>
-      new Refusal(429, {
-        reason: 'too_many_requests',
-        message: `Too many requests. Try again in ${Math.ceil(ttl / SECOND)} s.`,
-      }),
-  });
+  if (platform.settings.rateLimit > 0) await limitRate(api, platform);
 }

@@ -11,11 +11,12 @@ export async function serveWebApp(app: FastifyInstance, webDir: string | undefin
       root: webDir,
       preCompressed: true,
       cacheControl: false,
-      setHeaders: (reply, path) =>
+      setHeaders: (reply, path) => {
         reply.header(
           'cache-control',
           HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-        ),
+        );
+      },
     });
   }
 
