@@ -3,9 +3,9 @@ import { expect, expectSoundScreen, test } from './support/test';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-async function attach(page, file) {
+async function attach(page, from, file) {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /take photo/i }).click();
+  await button(page, from).click();
   await (await chooser).setFiles(file);
 }
 
@@ -65,10 +65,18 @@ test('acceptance check 9: Delivered is blocked until a photo is attached, also w
   await expectSoundScreen(phone, 'delivery-no-photo');
   expect((await current()).status).toBe('in_transit');
 
-  await attach(phone, { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') });
+  await attach(phone, 'Choose photo', {
+    name: 'broken.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('no picture'),
+  });
   await expect(phone.getByText(/^That photo can't be read/)).toBeVisible();
   const large = sharp({ create: { width: 2560, height: 1920, channels: 3, background: 'sienna' } });
-  await attach(phone, { name: 'site.jpg', mimeType: 'image/jpeg', buffer: await large.jpeg().toBuffer() });
+  await attach(phone, 'Open camera', {
+    name: 'site.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await large.jpeg().toBuffer(),
+  });
   await expect(phone.getByRole('img', { name: 'Your proof photo' })).toBeVisible();
 
   await phone.context().setOffline(true);

@@ -22,6 +22,7 @@ export function Delivery({ order }: { order: OrderDetail }) {
   const { review, proof_photo_url: proofUrl } = order;
   const inTransit = order.status === 'in_transit';
 
+  const camera = order.actions.includes('delivered') && <ProofCard orderId={order.id} />;
   const load = (
     <>
       <LoadCard job={order}>
@@ -35,8 +36,8 @@ export function Delivery({ order }: { order: OrderDetail }) {
   return (
     <>
       <Progress order={order} />
+      {order.arrived_at && camera}
       {inTransit && <SharingNotice orderId={order.id} />}
-      {order.actions.includes('delivered') && <ProofCard orderId={order.id} />}
       {review && (
         <Section title="The client's review">
           <Rating average={review.stars} />
@@ -50,6 +51,7 @@ export function Delivery({ order }: { order: OrderDetail }) {
       )}
       {!inTransit && load}
       <SiteCard order={order} />
+      {!order.arrived_at && camera}
       <ThreadLinks orderId={order.id} />
       {inTransit && load}
       <DisputeCard order={order} />

@@ -1,28 +1,15 @@
-import { useState } from 'react';
 import { Button } from '@/components/button/Button';
 import { ButtonRow } from '@/components/button/ButtonRow';
 import { Section } from '@/components/card/Section';
 import { Notice } from '@/components/feedback/Notice';
 import { Picture } from '@/components/media/Picture';
 import { Muted } from '@/components/text/Text';
-import { takePhoto, type PhotoSource } from '@/device/camera';
-import { currentSession } from '@/stores/session';
-import { keepProof, useUnsentProof } from '@/stores/proofs';
+import { useUnsentProof } from '@/stores/proofs';
+import { useProofCamera } from './useProofCamera';
 
 export function ProofCard({ orderId }: { orderId: string }) {
   const photo = useUnsentProof(orderId);
-  const [problem, setProblem] = useState<string>();
-
-  async function attach(source: PhotoSource) {
-    const session = currentSession();
-    setProblem(undefined);
-    try {
-      const taken = await takePhoto(source);
-      if (taken && !session?.ended.aborted) keepProof(orderId, taken);
-    } catch (error) {
-      setProblem((error as Error).message);
-    }
-  }
+  const { mutate: attach, error } = useProofCamera(orderId);
 
   return (
     <Section title="Proof photo">
@@ -32,7 +19,7 @@ export function ProofCard({ orderId }: { orderId: string }) {
           ? 'It stays on this device until Delivered has gone through.'
           : 'Delivered needs a photo of the bricks on site.'}
       </Muted>
-      {problem && <Notice tone="danger">{problem}</Notice>}
+      {error && <Notice tone="danger">{error.message}</Notice>}
       <ButtonRow>
         <Button small variant="outline" icon="camera-outline" onPress={() => attach('camera')}>
           {photo ? 'Retake photo' : 'Take photo'}

@@ -8,6 +8,16 @@ import { useDeliver } from '@/services/proof';
 import { beginSharing } from '@/services/location-sharing';
 import { useUnsentProof } from '@/stores/proofs';
 import { STEP_LABELS, type TruckerStep } from './steps';
+import { useProofCamera } from './useProofCamera';
+
+function PhotoNeeded({ orderId }: { orderId: string }) {
+  const camera = useProofCamera(orderId);
+  return (
+    <Notice tone="danger" action={{ label: 'Open camera', onPress: () => camera.mutate('camera') }}>
+      {camera.error?.message ?? 'Attach a proof photo before you tap Delivered.'}
+    </Notice>
+  );
+}
 
 /** Two steps at a time, each in a place of its own, so that a double tap can't take the next one. */
 export function StepButtons({ order }: { order: OrderDetail }) {
@@ -19,9 +29,9 @@ export function StepButtons({ order }: { order: OrderDetail }) {
   const busy = step.isPending || deliver.isPending;
   const pair =
     order.status === 'in_transit' ? (['arrived', 'delivered'] as const) : (['loaded', 'depart'] as const);
-  const failure = tapped === 'delivered' ? deliver.error : step.error;
-  const problem =
-    tapped === 'delivered' && !proof ? 'Attach a proof photo before you tap Delivered.' : failure?.message;
+  // A step whose reply was lost may have been taken all the same.
+  const untaken = tapped !== undefined && order.actions.includes(tapped);
+  const failure = untaken ? (tapped === 'delivered' ? deliver : step).error : null;
 
   function take(name: TruckerStep) {
     if (busy) return;
@@ -39,8 +49,8 @@ export function StepButtons({ order }: { order: OrderDetail }) {
 
   return (
     <>
-      {/* A step whose reply was lost may have been taken all the same. */}
-      {problem && tapped && order.actions.includes(tapped) && <Notice tone="danger">{problem}</Notice>}
+      {tapped === 'delivered' && !proof && <PhotoNeeded orderId={order.id} />}
+      {failure && <Notice tone="danger">{failure.message}</Notice>}
       <ButtonRow>
         {pair.map((name, position) => {
           const open = order.actions.includes(name);

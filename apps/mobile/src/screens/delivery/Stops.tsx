@@ -62,8 +62,8 @@ export function SiteCard({ order }: { order: OrderDetail }) {
       />
       {site && (
         <>
-          <AreaMap label="The site" height={160} markers={[{ ...site, kind: 'site', label: 'Site' }]} />
           <Navigate to={site} place="site" />
+          <AreaMap label="The site" height={180} markers={[{ ...site, kind: 'site', label: 'Site' }]} />
         </>
       )}
       {notes && <IconRow icon="clipboard-outline" title={notes} subtitle="The client's notes" />}

@@ -9,7 +9,14 @@ import { wholeJobKm } from './job-figures';
 function Rate({ label, minor }: { label: string; minor: number | null }) {
   const market = useMarket();
   return (
-    <YStack flexGrow={1} flexBasis="40%" padding="$md" borderRadius="$control" backgroundColor="$page">
+    <YStack
+      flexGrow={1}
+      minWidth="40%"
+      maxWidth="100%"
+      padding="$md"
+      borderRadius="$control"
+      backgroundColor="$page"
+    >
       <Body bold>{minor === null ? '–' : formatMoney(minor, market)}</Body>
       <Caption>{label}</Caption>
     </YStack>

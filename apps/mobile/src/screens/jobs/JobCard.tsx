@@ -34,7 +34,7 @@ export function JobCard({ job, href, title, detail, figure, figureNote, children
       pressStyle={{ backgroundColor: '$pressed' }}
     >
       <XStack alignItems="center" gap="$md">
-        <ProductPicture url={job.product.image_url} size={size.thumbnail} />
+        <ProductPicture url={job.product.image_url} size={size.thumbnail} $narrow={{ display: 'none' }} />
         <YStack flex={1} gap="$xxs">
           <Body bold>{title}</Body>
           <Muted>{detail}</Muted>
@@ -45,12 +45,10 @@ export function JobCard({ job, href, title, detail, figure, figureNote, children
         <Icon name="chevron-forward" size={18} color="muted" />
       </XStack>
       <Divider />
-      <XStack alignItems="center" gap="$sm">
-        <XStack flex={1} flexWrap="wrap" gap="$xs">
-          {children}
-        </XStack>
-        <YStack alignItems="flex-end" maxWidth="55%">
-          <Price>{figure}</Price>
+      <XStack flexWrap="wrap" alignItems="center" gap="$xs">
+        {children}
+        <YStack flexGrow={1} alignItems="flex-end" maxWidth="100%">
+          <Price maxWidth="100%">{figure}</Price>
           {figureNote && <Caption textAlign="right">{figureNote}</Caption>}
         </YStack>
       </XStack>

@@ -26,7 +26,7 @@ export function LoadCard({ job: { product, quantity, access_options }, children 
   return (
     <Card>
       <XStack alignItems="center" gap="$md">
-        <ProductPicture url={product.image_url} size={size.thumbnail} />
+        <ProductPicture url={product.image_url} size={size.thumbnail} $narrow={{ display: 'none' }} />
         <YStack flex={1} gap="$xxs">
           <Body bold>
             {formatNumber(quantity, market)} × {product.name}
