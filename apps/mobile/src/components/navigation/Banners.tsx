@@ -1,5 +1,5 @@
 import type { Notification } from '@brickbid/domain/contract';
-import { TOPIC_OF_KIND } from '@brickbid/domain/notifications';
+import { TOPIC_OF_KIND, type NotificationKind } from '@brickbid/domain/notifications';
 import { SECOND } from '@brickbid/domain/time';
 import { XStack, YStack } from '@tamagui/stacks';
 import { router, usePathname } from 'expo-router';
@@ -18,6 +18,8 @@ import { Small } from '../text/Text';
 import { iconOf, linkOf } from './notification-links';
 
 const SHOWN_FOR = 5 * SECOND;
+/** Over the screen that these are about, a banner would only cover the same news. */
+const SAID_BY_ITS_SCREEN: NotificationKind[] = ['message_new', 'order_bid_accepted', 'payment_succeeded'];
 
 /** Shows the newest notification for a moment, under the header and away from the buttons at the foot. */
 export function Banners() {
@@ -30,8 +32,9 @@ export function Banners() {
 
   const receive = useEffectEvent((notification: Notification) => {
     const topic = TOPIC_OF_KIND[notification.kind];
-    const inThatChat = topic === 'messages' && pathname === linkOf(notification, me.role);
-    if (inThatChat) markRead.mutate({ ids: [notification.id] });
+    const isOnScreen =
+      SAID_BY_ITS_SCREEN.includes(notification.kind) && pathname.startsWith(linkOf(notification, me.role));
+    if (isOnScreen) markRead.mutate({ ids: [notification.id] });
     else if (!me.muted_topics.includes(topic)) setShown(notification);
   });
   useEffect(() => pushGateway.onMessage((notification) => receive(notification)), []);
