@@ -3,6 +3,7 @@ import type { Order } from '@brickbid/domain/contract';
 import { isClosed } from '@brickbid/domain/lifecycle';
 import { formatMoney, type MoneyStyle } from '@brickbid/domain/money';
 import { countOf, formatNumber } from '@brickbid/domain/numbers';
+import { useMedia } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import type { Href } from 'expo-router';
 import { useMarket } from '@/services/market';
@@ -25,6 +26,7 @@ function amountNote(order: Order, style: MoneyStyle): string | undefined {
 
 export function OrderRow({ order, href }: { order: Order; href: Href }) {
   const market = useMarket();
+  const { narrow } = useMedia();
   const note = amountNote(order, market);
   const place = order.job_reference ?? order.site_address ?? order.site_town;
   return (
@@ -47,7 +49,7 @@ export function OrderRow({ order, href }: { order: Order; href: Href }) {
           </Muted>
           <Caption numberOfLines={1}>{[order.reference, place].filter(Boolean).join(' · ')}</Caption>
         </YStack>
-        <Icon name="chevron-forward" size={18} color="muted" />
+        {!narrow && <Icon name="chevron-forward" size={18} color="muted" />}
       </XStack>
       <Divider />
       <XStack flexWrap="wrap" alignItems="center" gap="$sm">

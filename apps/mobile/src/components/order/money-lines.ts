@@ -16,7 +16,7 @@ export interface MoneyLine {
 
 export const TEST_PAYMENT = 'Test payment: no money moves';
 
-export const DELIVERY_TO_COME: MoneyLine = { label: 'Delivery:', value: 'set by the bid you choose' };
+export const DELIVERY_TO_COME: MoneyLine = { label: 'Delivery: set by the bid you choose', value: '' };
 
 type Bricks = Pick<Order, 'quantity' | 'unit_price_minor' | 'subtotal_minor'>;
 
@@ -27,7 +27,8 @@ export const bricksLine = (bricks: Bricks, market: Market): MoneyLine => ({
 
 export function priceLines(order: Order, market: Market): MoneyLine[] {
   const { delivery_fee_minor: fee, total_minor: total } = order;
-  const bricks = bricksLine(order, market);
+  const { label: note, value } = bricksLine(order, market);
+  const bricks = { label: 'Subtotal', value, note };
   if (fee === null || total === null) {
     return [
       bricks,
@@ -36,7 +37,7 @@ export function priceLines(order: Order, market: Market): MoneyLine[] {
   }
   return [
     bricks,
-    { label: 'Delivery', value: formatMoney(fee, market) },
+    { label: 'Delivery fee', value: formatMoney(fee, market) },
     { label: 'Total', value: formatMoney(total, market), total: true },
   ];
 }

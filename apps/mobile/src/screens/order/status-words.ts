@@ -12,8 +12,13 @@ function reopening(order: OrderDetail): string | undefined {
     : 'The trucker cancelled, so bidding is open again. Nothing was charged.';
 }
 
-function moneyBack({ refunded_minor }: OrderDetail, market: Market): string {
-  return refunded_minor > 0 ? `${formatMoney(refunded_minor, market)} was refunded.` : 'Nothing was charged.';
+function moneyBack(order: OrderDetail, market: Market): string {
+  if (order.refunded_minor === 0) return 'Nothing was charged.';
+  const inAll = formatMoney(order.refunded_minor, market);
+  const closing = order.payments.find((payment) => payment.cause === order.status);
+  return closing && closing.amount_minor < order.refunded_minor
+    ? `${formatMoney(closing.amount_minor, market)} was refunded, which makes ${inAll} in all.`
+    : `${inAll} was refunded.`;
 }
 
 /** What the order's status means for its client, where the rest of the screen doesn't already say. */

@@ -3,17 +3,18 @@ import { formatMoney } from '@brickbid/domain/money';
 import type { PaymentMethod } from '@brickbid/domain/vocabulary';
 import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
-import { Button } from '@/components/button/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { SegmentedControl } from '@/components/input/SegmentedControl';
 import { Countdown } from '@/components/order/Countdown';
 import { dueLines, TEST_PAYMENT } from '@/components/order/money-lines';
 import { MoneyLines } from '@/components/order/MoneyLines';
+import { refusalWords } from '@/components/order/refusal-words';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Caption, Small } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
 import { usePay } from '@/services/payments';
 import { cancellationTerms } from './cancellation-terms';
+import { GuardedButton } from './GuardedButton';
 
 const METHODS: { value: PaymentMethod; label: string }[] = [
   { value: 'test_success', label: 'Success' },
@@ -45,14 +46,14 @@ export function PaymentSheet({
           No answer came, so the payment may have gone through. Trying again can’t charge you twice.
         </Notice>
       )}
-      {!isPaying && pay.error && <Notice tone="danger">{pay.error.message}</Notice>}
-      <Button
+      {!isPaying && pay.error && <Notice tone="danger">{refusalWords(pay.error, order, market)}</Notice>}
+      <GuardedButton
         icon="lock-closed-outline"
         loading={isPaying}
         onPress={() => pay.mutate({ method, expected_amount_minor: order.due_minor })}
       >
         {isPaying ? 'Paying' : 'Pay'} {formatMoney(order.due_minor, market)}
-      </Button>
+      </GuardedButton>
     </>
   );
 

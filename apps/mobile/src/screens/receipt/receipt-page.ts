@@ -37,9 +37,11 @@ export function receiptPage({ title, warning, parts }: Receipt): string {
 </head>
 <body>
 <header>BrickBid</header>
+<main>
 <h1>${escaped(title)}</h1>
 ${warning ? `<p>${escaped(warning)}</p>` : ''}
 ${tables.join('\n')}
+</main>
 </body>
 </html>`;
 }

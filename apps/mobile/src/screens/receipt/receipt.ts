@@ -22,7 +22,7 @@ export function receiptOf(order: OrderDetail, market: Market): Receipt {
     'Delivery date': formatFullDate(order.delivered_at ?? order.wanted_date, market),
     Trucker: order.trucker?.name,
   };
-  const brick = { label: order.product.name, value: formatSize(order.product) };
+  const brick = { label: 'Brick', value: `${order.product.name}, ${formatSize(order.product)}` };
 
   return {
     title: `Receipt ${order.reference}`,

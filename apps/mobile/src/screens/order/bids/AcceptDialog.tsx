@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import { Notice } from '@/components/feedback/Notice';
 import { dueLines } from '@/components/order/money-lines';
 import { MoneyLines } from '@/components/order/MoneyLines';
+import { refusalWords } from '@/components/order/refusal-words';
 import { Dialog } from '@/components/overlay/Dialog';
 import { useAcceptBid } from '@/services/bids';
 import { useMarket } from '@/services/market';
@@ -81,7 +82,7 @@ export function AcceptDialog({ order, bid, latest, onReview, onClose }: AcceptDi
       cancelLabel="Back"
       confirmLabel="Accept bid"
       loading={accept.isPending}
-      error={accept.error?.message}
+      error={accept.error && refusalWords(accept.error, order, market)}
       onConfirm={confirm}
       onClose={onClose}
     >
