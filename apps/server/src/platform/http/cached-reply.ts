@@ -33,9 +33,13 @@ export async function cachedReply<Answer extends object>(
     (kept) => kept.bytes.length,
   );
   if (etag) reply.header('etag', `W/${etag}`);
-  if (gzipped) reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
-  const isUnchanged = etag !== undefined && headers['if-none-match']?.includes(etag);
-  reply.code(isUnchanged ? 304 : 200).type('application/json; charset=utf-8');
   // Fastify sends a Buffer as it is, while the type still holds `load` to the route's schema.
-  return (isUnchanged ? Buffer.alloc(0) : bytes) as unknown as Answer;
+  const asAnswer = (body: Buffer) => body as unknown as Answer;
+  if (etag && headers['if-none-match']?.includes(etag)) {
+    reply.code(304);
+    return asAnswer(Buffer.alloc(0));
+  }
+  if (gzipped) reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
+  reply.type('application/json; charset=utf-8');
+  return asAnswer(bytes);
 }
