@@ -65,7 +65,7 @@ export function useCompleteDeletion(userId: string) {
   return useMutation({
     // A large SQLite file takes a while to rewrite.
     mutationFn: () =>
-      api.post<Deletion>(`/operator/deletions/${userId}/complete`, undefined, { timeout: 5 * MINUTE }),
+      api.post<Deletion>(`/operator/deletions/${userId}/complete`, {}, { timeout: 5 * MINUTE }),
     // The person's words may be in anything that this device has read.
     async onSuccess() {
       client.removeQueries({ type: 'inactive' });

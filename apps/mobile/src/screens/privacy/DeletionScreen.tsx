@@ -1,11 +1,13 @@
 import type { DeletionStatus } from '@brickbid/domain/contract';
-import { TextLink } from '@/components/text/TextLink';
 import { Section } from '@/components/card/Section';
 import { QueryView } from '@/components/feedback/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { Muted } from '@/components/text/Text';
+import { TextLink } from '@/components/text/TextLink';
+import { useLiveUpdates } from '@/services/live-updates';
 import { useMe } from '@/services/me';
 import { useOwnDeletion } from '@/services/privacy';
+import { useSession, type Session } from '@/stores/session';
 import { blockerKey, BlockerRow } from './BlockerRow';
 import { CountRows } from './CountRows';
 import { Downloads } from './Downloads';
@@ -42,15 +44,25 @@ function Details({ status }: { status: DeletionStatus }) {
   );
 }
 
+/** Someone with no role has no socket otherwise, and its closing is how the app learns of the erasure. */
+function Listening({ session }: { session: Session }) {
+  useLiveUpdates(session);
+  return null;
+}
+
 export function DeletionScreen() {
+  const session = useSession((state) => state.session);
   const { role } = useMe();
   const deletion = useOwnDeletion();
   return (
     <Screen
+      // Asking or taking back returns to the top, where the outcome is shown.
+      key={deletion.data?.requested_at ?? undefined}
       title="Data deletion"
       back={role ? '/profile' : '/'}
       footer={deletion.data && (deletion.data.requested_at ? <TakeBackButton /> : <RequestButton />)}
     >
+      {session && !session.role && <Listening session={session} />}
       <QueryView query={deletion}>{(status) => <Details status={status} />}</QueryView>
     </Screen>
   );

@@ -11,7 +11,7 @@ export const DATA_KINDS: Record<DataCount['kind'], Wording> = {
   vehicle: { title: 'Vehicle and service area', detail: 'Type, plate, capacity and base' },
   sites: { title: 'Site details on orders', detail: 'Address, map pin, contact and notes' },
   messages: { title: 'Chat messages', detail: 'Questions about jobs too' },
-  photos: { title: 'Photos', detail: 'Uploads, and pictures of own sites' },
+  photos: { title: 'Photos', detail: 'Uploads, and for a client the delivery photos' },
   bid_notes: { title: 'Notes on bids', detail: 'The fee and the slot stay' },
   review_texts: { title: 'Words of reviews', detail: 'The stars stay' },
   reports: { title: 'Reported problems', detail: 'The report and its answer' },

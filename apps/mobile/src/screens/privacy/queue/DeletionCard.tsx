@@ -50,15 +50,15 @@ export function DeletionCard({ deletion, onOpen }: { deletion: Deletion; onOpen:
   const market = useMarket();
   const { requested_at, due_at, completed_at, blockers } = deletion;
   const end = completed_at
-    ? `erased ${formatFullDate(completed_at, market)}`
-    : `due ${formatFullDate(due_at, market)}`;
+    ? `Erased ${formatFullDate(completed_at, market)}`
+    : `Due ${formatFullDate(due_at, market)}`;
 
   return (
     <RowGroup>
       <ListRow
         bold
         title={titleOf(deletion)}
-        subtitle={`Asked ${formatFullDate(requested_at, market)}, ${end}`}
+        subtitle={`Asked ${formatFullDate(requested_at, market)}\n${end}`}
         onPress={onOpen}
       >
         <XStack flexWrap="wrap" gap="$xs" paddingTop="$xs">
