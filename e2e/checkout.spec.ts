@@ -118,7 +118,7 @@ test('a lost reply, a restart, an edit or a double tap makes one order', async (
 
   await page.goto(checkout);
   await page.getByRole('radio', { name: /12 Sample Street/ }).click();
-  await page.getByRole('radio', { name: /7 Mar/ }).click();
+  await page.getByRole('radio', { name: /5 Mar/ }).click();
   await loseNextReply(page);
   await askForBids(page).click();
   await expect(noAnswer).toBeVisible();

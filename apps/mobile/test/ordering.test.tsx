@@ -28,7 +28,7 @@ const fees = () =>
 
 async function confirmPayment() {
   const button = await screen.findByRole('button', { name: /Pay \$850.00/ });
-  await waitFor(() => expect(button).toHaveStyle({ pointerEvents: 'auto' }));
+  await waitFor(() => expect(button).toHaveProp('pointerEvents', 'auto'));
   fireEvent.press(button);
 }
 

@@ -10,7 +10,7 @@ import { IconRow } from '@/components/list/IconRow';
 import { useMarket } from '@/services/market';
 import { CalendarSheet } from './CalendarSheet';
 
-const SOONEST_DAYS = [0, 1, 2, 3];
+const SOONEST_DAYS = [0, 1, 2];
 
 export function DateField({ quote }: { quote: Quote }) {
   const market = useMarket();
@@ -50,7 +50,7 @@ export function DateField({ quote }: { quote: Quote }) {
         <IconRow
           icon="timer-outline"
           title={`Bidding will close ${formatDateTime(deadline, market)}`}
-          subtitle={`Accept a bid by then. Times are ${market.time_zone.replaceAll('_', ' ')} time.`}
+          subtitle={`Accept a bid by then. Time zone: ${market.time_zone.replaceAll('_', ' ')}.`}
         />
       )}
       {isOpen && (

@@ -5,7 +5,7 @@ import { isOnline } from '@/services/connection';
 import { postOrder } from '@/services/orders';
 import { NO_DRAFT, useCheckoutDraft } from '@/stores/checkout-draft';
 
-export interface Placement {
+interface Placement {
   order: Order;
   /** The order is from an earlier try whose reply was lost; this request placed nothing. */
   isEarlier: boolean;

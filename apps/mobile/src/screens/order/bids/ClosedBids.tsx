@@ -7,7 +7,7 @@ import { useMarket } from '@/services/market';
 
 export function whyClosed(bid: ListedBid | undefined): string {
   if (!bid || bid.status === 'withdrawn') return 'The trucker has withdrawn this bid.';
-  if (bid.status === 'lost') return 'Lost: this bid was not chosen.';
+  if (bid.status === 'lost') return 'Lost: not chosen.';
   return bid.obstacle?.message ?? 'Bidding has closed.';
 }
 
