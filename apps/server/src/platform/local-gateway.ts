@@ -1,21 +1,23 @@
 import { PAYMENT_TIMEOUT } from '@brickbid/domain/lifecycle';
 import { after, msBetween, SECOND } from '@brickbid/domain/time';
 import type { Clock } from './clock';
-import type { Db } from './database/engine';
+import type { Engine } from './database/engine';
 import type { LedgerRow } from './database/tables';
 import type { PaymentGateway, Transfer } from './gateway';
 
 const SLOW_ANSWER = PAYMENT_TIMEOUT + 2 * SECOND;
 
 /** Moves no money. Like a real processor, it keeps its own durable record, apart from our payments. */
-export function localGateway(db: Db, clock: Clock): PaymentGateway {
+export function localGateway(engine: Engine, clock: Clock): PaymentGateway {
   const record = ({ key, order_id, amount_minor }: Transfer, outcome: LedgerRow['outcome'], delay = 0) =>
-    db
-      .insertInto('gateway_ledger')
-      .values({ key, order_id, amount_minor, outcome, answer_at: after(clock.now(), delay) })
-      .onConflict((clash) => clash.column('key').doUpdateSet({ key }))
-      .returning(['outcome', 'answer_at'])
-      .executeTakeFirstOrThrow();
+    engine.transaction((db) =>
+      db
+        .insertInto('gateway_ledger')
+        .values({ key, order_id, amount_minor, outcome, answer_at: after(clock.now(), delay) })
+        .onConflict((clash) => clash.column('key').doUpdateSet({ key }))
+        .returning(['outcome', 'answer_at'])
+        .executeTakeFirstOrThrow(),
+    );
 
   return {
     test: true,

@@ -64,7 +64,7 @@ export async function openPlatform(
   const clock = new Clock();
   const cache = new ReadCache(engine.isListening);
   const readMarket = () => cache.read('market', 'settings', () => loadMarketSettings(db));
-  const gateway = localGateway(db, clock);
+  const gateway = localGateway(engine, clock);
 
   const listeners: ((signal: Signal) => void)[] = [];
   const deliver = (signal: Signal, isEcho = false) => {

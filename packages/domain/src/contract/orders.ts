@@ -63,6 +63,8 @@ export const Order = z.object({
   charged_minor: z.int(),
   refunded_minor: z.int(),
   due_minor: z.int(),
+  /** Stays true when a trucker cancels: only the new fee is then due. */
+  bricks_paid: z.boolean(),
   owed_to_trucker_minor: z.int(),
   /** Null means "to be confirmed". */
   yard: Yard.nullable(),

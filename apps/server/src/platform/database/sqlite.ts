@@ -97,7 +97,13 @@ function emptyTheLog(file: Database.Database): void {
 function scrub(file: Database.Database): void {
   // Tried first too, so that the long step isn't spent while a backup would make it useless.
   emptyTheLog(file);
-  file.exec('vacuum');
+  // The rewritten copy is as large as the database, so it is made on disk.
+  file.pragma('temp_store = FILE');
+  try {
+    file.exec('vacuum');
+  } finally {
+    file.pragma('temp_store = MEMORY');
+  }
   emptyTheLog(file);
 }
 
@@ -108,6 +114,8 @@ export function openSqlite(path: string): Engine {
     'synchronous = FULL',
     'foreign_keys = ON',
     'secure_delete = ON',
+    // Each savepoint's journal would otherwise be a file.
+    'temp_store = MEMORY',
   ]) {
     file.pragma(pragma);
   }
