@@ -1,5 +1,6 @@
 import { maxHeaderSize, STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
+import { MAX_PHOTO_BYTES } from '@brickbid/domain/fields';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { errorCode } from '../database/engine';
 import type { Platform } from '../platform';
@@ -10,6 +11,9 @@ export const MAX_BODY_BYTES = 256 * 1024;
 const DISK_TROUBLE = ['ENOSPC', 'EDQUOT', 'EFBIG', 'EROFS', 'EIO', 'ESTALE'];
 
 const refuse = (status: number, reason: string, message: string) => new Refusal(status, { reason, message });
+
+export const photoTooLarge = () =>
+  refuse(413, 'too_large', `A photo can be up to ${MAX_PHOTO_BYTES / 2 ** 20} MB.`);
 
 /** Node's and Fastify's own refusals, in our form. Their messages may quote the request, so none is passed on. */
 function inOurForm(code: string, status = 400): Refusal {

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_BYTES } from '@brickbid/domain/fields';
 import { MINUTE, SECOND } from '@brickbid/domain/time';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
@@ -9,6 +10,7 @@ import type { Platform } from '../platform';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
 import { COMPRESS_FROM_BYTES } from './cached-reply';
+import { photoTooLarge } from './errors';
 
 /** The browser may load nothing from another host but the operator's map tiles. */
 export function addSecurityHeaders(app: FastifyInstance, { mapTiles }: Settings): void {
@@ -54,6 +56,18 @@ function readJsonBodies(api: FastifyInstance): void {
   });
 }
 
+/** Room for the form's own boundaries and headers. */
+const MAX_UPLOAD_BYTES = MAX_PHOTO_BYTES + 16 * 1024;
+
+async function readUploads(api: FastifyInstance): Promise<void> {
+  await api.register(multipart);
+  // The plugin would first read an oversized upload to its end.
+  api.addHook('preParsing', (request, _reply, _payload, done) => {
+    const isTooLarge = Number(request.headers['content-length']) > MAX_UPLOAD_BYTES;
+    done(isTooLarge && request.headers['content-type']?.startsWith('multipart/') ? photoTooLarge() : null);
+  });
+}
+
 /** Counts a person by their account, since a whole crew may share one address. */
 async function limitRate(api: FastifyInstance, platform: Platform): Promise<void> {
   await api.register(rateLimit, {
@@ -77,7 +91,7 @@ async function limitRate(api: FastifyInstance, platform: Platform): Promise<void
 export async function addApiPlugins(api: FastifyInstance, platform: Platform): Promise<void> {
   readJsonBodies(api);
   await api.register(cookie);
-  await api.register(multipart);
+  await readUploads(api);
   await api.register(compress, {
     encodings: ['gzip'],
     threshold: COMPRESS_FROM_BYTES,
