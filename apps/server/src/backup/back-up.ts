@@ -5,7 +5,6 @@ import { sql } from 'kysely';
 import { errorCode, type Engine } from '../platform/database/engine';
 import { connect, migrate, SQLITE_FILE, type Storage } from '../platform/database/open';
 import { PhotoFiles } from '../platform/photo-files';
-import { SECRET_FILE } from '../platform/tokens';
 import { addToErasedList } from '../privacy/erased-list';
 import { MANIFEST_FILE, PHOTO_FOLDER, writeArchive, type Entry, type Manifest } from './archive';
 import { inScratchFolder } from './scratch';
@@ -67,7 +66,7 @@ async function saveManifest(live: Engine, dataDir: string, scratch: string, made
 /** Works beside running servers. `file` appears whole or not at all, and only its owner can read it. */
 export async function backUp(storage: Storage, file: string): Promise<BackupReport> {
   const { dataDir, database } = storage;
-  if (!existsSync(join(dataDir, database ? SECRET_FILE : SQLITE_FILE))) {
+  if (!existsSync(join(dataDir, database ? PHOTO_FOLDER : SQLITE_FILE))) {
     throw new Error(`${dataDir} holds no market. Give the same --data and --database as the server has.`);
   }
   if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);

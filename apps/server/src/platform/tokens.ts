@@ -6,7 +6,6 @@ import type { AccessClaims } from '@brickbid/domain/contract';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { errorCode } from './database/engine';
 
-export const SECRET_FILE = 'secret';
 const LEAST_SECRET_LENGTH = 32;
 
 /** Linking a finished draft makes this safe in a crash, and for servers that start at once. */
@@ -24,7 +23,7 @@ async function createSecret(file: string): Promise<void> {
 
 /** Reads the signing secret, which is made at first start. */
 export async function loadSecret(dataDir: string): Promise<string> {
-  const file = join(dataDir, SECRET_FILE);
+  const file = join(dataDir, 'secret');
   if (!existsSync(file)) await createSecret(file);
   const secret = (await readFile(file, 'utf8')).trim();
   if (secret.length < LEAST_SECRET_LENGTH) {
