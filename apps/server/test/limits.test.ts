@@ -69,7 +69,9 @@ describe.runIf(ENGINE === 'sqlite')('limits', () => {
     const { operator } = await startMarket();
     const padded = (bytes: number) => Buffer.concat([TINY_PHOTO], bytes);
     expect((await operator.upload(padded(MAX_PHOTO_BYTES))).status).toBe(201);
-    expect((await operator.upload(padded(MAX_PHOTO_BYTES * 1.1))).body.message).toMatch(/up to 20 MB/);
+    for (const excess of [1, MAX_PHOTO_BYTES]) {
+      expect((await operator.upload(padded(MAX_PHOTO_BYTES + excess))).body.message).toMatch(/up to 20 MB/);
+    }
     expect((await operator.upload(pngOfSide(11_000))).body.message).toMatch(/up to 120 megapixels/);
     expect(await refusal(operator.upload(Buffer.from('<svg/>')))).toBe('422 unreadable_photo');
   });

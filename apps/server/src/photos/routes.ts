@@ -3,25 +3,24 @@ import { MAX_PHOTO_BYTES } from '@brickbid/domain/fields';
 import { PICTURE_WIDTHS, ROLES } from '@brickbid/domain/vocabulary';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { errorCode } from '../platform/database/engine';
 import { forAnyone, forRoles, type Routes } from '../platform/http/api';
 import { authenticate } from '../platform/http/access';
 import { badField, found, notFound, Refusal } from '../platform/refusal';
 import { pictureAtWidth, storePhoto } from './photos';
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10 } });
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new Refusal(413, {
-        reason: 'too_large',
-        message: `A photo can be up to ${MAX_PHOTO_BYTES / 2 ** 20} MB.`,
-      });
-    }
+  const limits = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10 };
+  const part = await request.file({ limits, throwFileSizeLimit: false }).catch(() => undefined);
+  const bytes = part?.fieldname === 'file' ? await part.toBuffer().catch(() => undefined) : undefined;
+  if (part?.file.truncated) {
+    throw new Refusal(413, {
+      reason: 'too_large',
+      message: `A photo can be up to ${MAX_PHOTO_BYTES / 2 ** 20} MB.`,
+    });
   }
-  throw badField('file', { reason: 'no_file', message: 'Send the photo as the multipart field "file".' });
+  if (!bytes)
+    throw badField('file', { reason: 'no_file', message: 'Send the photo as the multipart field "file".' });
+  return bytes;
 }
 
 export const photoRoutes: Routes = (api, platform) => {
