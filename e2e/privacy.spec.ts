@@ -21,7 +21,7 @@ test('a client downloads their data, asks, finishes their order and is erased', 
   const client = await market.client({ name: 'Morgan Sample', company: '<b>Sample & Sons</b>' });
   const { trucker, order } = await market.orderAt('delivered', { client, bid: { note: 'Crane on board' } });
   const truckersPhone = await openAs(trucker, `/deliveries/${order.id}`);
-  await expect(truckersPhone.getByText('Morgan Sample')).toBeVisible();
+  await expect(truckersPhone.getByText('Morgan Sample').first()).toBeVisible();
   const desk = await openAs(market.operator, '/operator/deletions');
   await expect(desk.getByText('No deletion requests')).toBeVisible();
   await expectSoundScreen(desk, 'deletions-empty');

@@ -21,7 +21,7 @@ export const useOwnDeletion = () =>
     refetchInterval: ({ state }) => (state.data?.blockers.length ? MINUTE : false),
   });
 
-function useRequestChange<Input>(send: (input: Input) => Promise<DeletionStatus>) {
+function useRequestChange<Input = void>(send: (input: Input) => Promise<DeletionStatus>) {
   const client = useQueryClient();
   return useMutation({
     mutationFn: send,
@@ -34,7 +34,7 @@ function useRequestChange<Input>(send: (input: Input) => Promise<DeletionStatus>
 export const useRequestDeletion = () =>
   useRequestChange((body: { password: string }) => api.post('/me/deletion', body));
 
-export const useTakeRequestBack = () => useRequestChange<void>(() => api.delete('/me/deletion'));
+export const useTakeRequestBack = () => useRequestChange(() => api.delete('/me/deletion'));
 
 const MIME_TYPES: Record<ExportFormat, string> = { html: 'text/html', json: 'application/json' };
 
