@@ -91,6 +91,17 @@ test('a repeated key makes one order and answers with it as it now stands', asyn
   expect(await client.all('/orders')).toHaveLength(1);
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'an empty body may call itself %s',
+  async (type) => {
+    const { market, client, product } = await start();
+    const { id } = await market.order(client, product);
+    expect(await client.post(`/orders/${id}/cancel`, undefined, { 'content-type': type })).toMatchObject({
+      status: 'cancelled',
+    });
+  },
+);
+
 test('an order keeps its own copy of the product and the yard', async () => {
   const { market, client, product } = await start();
   const order = await market.order(client, product);

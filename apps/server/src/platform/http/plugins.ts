@@ -4,7 +4,7 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import { errorCodes, type FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import type { Platform } from '../platform';
 import { Refusal } from '../refusal';
@@ -45,10 +45,13 @@ const nestsDeeperThan = (levels: number, value: unknown): boolean =>
 const tooDeep = () =>
   new Refusal(422, { reason: 'too_deep', message: `JSON can nest up to ${MAX_NESTING} levels deep.` });
 
+/** Clients often name a content type, any type, on a request that has no body. */
 function readJsonBodies(api: FastifyInstance): void {
+  api.addContentTypeParser<string>('*', { parseAs: 'string' }, (_, text, done) =>
+    done(text === '' ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE(), undefined),
+  );
   const parse = api.getDefaultJsonParser('error', 'error');
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
-    // Clients often send a JSON content type on a request that has no body.
     if (text === '') return done(null, undefined);
     return parse(request, text, (error, body: unknown) =>
       done(error ?? (nestsDeeperThan(MAX_NESTING, body) ? tooDeep() : null), body),
