@@ -31,7 +31,7 @@ export const useMessages = (thread: ThreadKey) =>
 export function useMarkThreadRead(thread: ThreadKey) {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: () => api.post<Thread>(`${threadPath(thread)}/read`),
+    mutationFn: () => api.post<Thread>(`${threadPath(thread)}/read`, {}),
     onSuccess: () => reread(client, keys.threads(thread.order_id)),
   });
 }
