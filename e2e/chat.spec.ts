@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { allowConsoleError, expect, expectSoundScreen, test } from './support/test';
+
+const composer = (page) => page.getByRole('textbox', { name: 'Message' });
+
+async function write(page, text) {
+  await composer(page).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+const messagesPath = (order, trucker) => `/orders/${order.id}/threads/${trucker.id}/messages`;
+const bodiesOf = async (person, path) => (await person.get(path)).items.map(({ body }) => body);
+
+test('acceptance check 12: a message written offline sends on reconnect', async ({ market, openAs }) => {
+  const { client, trucker, order } = await market.orderAt('confirmed');
+  const phone = await openAs(client, `/orders/${order.id}`);
+  const cab = await openAs(trucker, `/chat/${order.id}/${trucker.id}`);
+  await phone.getByRole('link', { name: 'Chat with Sample Trucker' }).click();
+  await expect(phone.getByText('No messages yet')).toBeVisible();
+
+  await phone.context().setOffline(true);
+  await write(phone, 'Use the <b>north</b> gate');
+  await expect(phone.getByText("You're offline. Messages will send")).toBeVisible();
+  await expect(phone.getByTestId('message')).toContainText('Waiting to send');
+  await expectSoundScreen(phone, 'chat-offline');
+  expect(await bodiesOf(trucker, messagesPath(order, trucker))).toEqual([]);
+
+  await phone.context().setOffline(false);
+  await expect(cab.getByTestId('message')).toContainText('Use the <b>north</b> gate');
+  await expect(phone.getByTestId('message')).toContainText('Sent');
+
+  await phone.getByRole('button', { name: 'Back' }).click();
+  await composer(cab).fill('Will do. Is there room to turn a flatbed round, or should I reverse in?');
+  await composer(cab).press('Enter');
+  await phone.getByRole('link', { name: /1 unread/ }).click();
+  await expect(phone.getByTestId('message')).toHaveCount(2);
+  await expect.poll(async () => (await client.get(`/orders/${order.id}/threads`)).items[0].unread).toBe(0);
+  await expectSoundScreen(cab, 'chat');
+});
+
+test('queued messages outlast a restart and a lost reply, and arrive once, in order', async ({
+  market,
+  openAs,
+}) => {
+  const { client, trucker, order } = await market.orderAt('confirmed');
+  const path = messagesPath(order, trucker);
+  const phone = await openAs(client, `/chat/${order.id}/${trucker.id}`);
+  const context = phone.context();
+  allowConsoleError(phone, /ERR_FAILED/);
+  await expect(phone.getByText('No messages yet')).toBeVisible();
+
+  await context.setOffline(true);
+  await write(phone, 'First');
+  await write(phone, 'Second');
+  await expect(phone.getByText('Waiting to send')).toHaveCount(2);
+  await phone.close();
+
+  const posted = [];
+  await context.route(`**${path}`, async (route) => {
+    posted.push(route.request().postDataJSON().body);
+    const response = await route.fetch();
+    await (posted.length === 1 ? route.abort() : route.fulfill({ response }));
+  });
+  await context.setOffline(false);
+  await (await context.newPage()).goto('/profile');
+
+  await expect.poll(() => bodiesOf(trucker, path)).toEqual(['First', 'Second']);
+  expect(posted).toEqual(['First', 'First', 'Second']);
+});
+
+test("a bidder's thread pages back, then closes and keeps what it refused", async ({ market, openAs }) => {
+  const { client, order, bid } = await market.orderAt('awaiting_bids');
+  const rival = await market.trucker({ name: 'Rival Trucker' });
+  for (let count = 1; count <= 52; count++) {
+    await rival.post(messagesPath(order, rival), { id: randomUUID(), body: `Question ${count}.` });
+  }
+  const cab = await openAs(rival, `/chat/${order.id}/${rival.id}`);
+  await expect(cab.getByText('Question 52.')).toBeInViewport();
+  await expect(cab.getByRole('heading', { name: 'Client', exact: true })).toBeVisible();
+  await cab.getByRole('button', { name: 'Show earlier messages' }).click();
+  await expect(cab.getByText('Question 1.')).toBeAttached();
+
+  await cab.context().setOffline(true);
+  await write(cab, 'Is there a forklift?');
+  await expect(cab.getByText('Is there a forklift?')).toBeInViewport();
+  await market.accept(client, bid);
+  await cab.context().setOffline(false);
+
+  await expect(cab.getByText('Not sent. Another bid was accepted.')).toBeVisible();
+  await expect(cab.getByText('This chat is read-only')).toBeVisible();
+  await expect(composer(cab)).toBeHidden();
+  await expectSoundScreen(cab, 'chat-closed');
+  await cab.getByRole('button', { name: 'Remove' }).click();
+  await expect(cab.getByText('Is there a forklift?')).toBeHidden();
+});
