@@ -86,6 +86,22 @@ test("a bidder learns neither the site nor a rival's bid until the job is theirs
   });
 });
 
+test('the next trucker learns nothing of the one who cancelled', async () => {
+  const { market, client, product, trucker } = await start();
+  const first = await market.orderAt('confirmed', { client, product, bid: { fee_minor: 31_337 } });
+  const path = `/orders/${first.order.id}`;
+  expect(await first.trucker.post(`${path}/cancel`)).toMatchObject({ refunded_minor: 31_337, actions: [] });
+  await market.accept(client, await market.bid(trucker, first.order));
+  await market.pay(client, first.order);
+
+  const seen = JSON.stringify(await Promise.all([path, '/orders', '/me/export'].map(trucker.get)));
+  for (const secret of [':31337', ':151337', first.trucker.id]) expect(seen).not.toContain(secret);
+  expect(await trucker.post(`${path}/cancel`)).toMatchObject({
+    charged_minor: 120_000,
+    refunded_minor: 35_000,
+  });
+});
+
 test('the board pages through every job once, newest first', async () => {
   const { market, client, product, trucker } = await start();
   const ids = [];

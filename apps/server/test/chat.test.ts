@@ -22,6 +22,10 @@ test('a bidder can ask, only the two of them read it, and it turns read-only whe
     { trucker_id: asker.id, unread: 1, closed: null },
   ]);
   expect(await client.post(`${thread}/read`)).toMatchObject({ unread: 0 });
+  expect(await client.all('/notifications')).toMatchObject([
+    { kind: 'message_new', read: true },
+    { read: false },
+  ]);
   await say(client, thread, 'Yes');
   expect(await asker.all(`/orders/${order.id}/threads`)).toMatchObject([{ name: 'Client', unread: 1 }]);
   expect(await refusal(trucker.send('GET', `${thread}/messages`))).toBe('404 not_found');

@@ -116,7 +116,9 @@ describe('pings', () => {
   test('are shown in time order, once each, and go when the truck has delivered', async () => {
     const { market, client, trucker, order, path } = await startAt('in_transit');
     expect(await client.get(`${path}/tracking`)).toEqual({ latest: null, path: [], eta: null });
-    const batch = { pings: [ping('10:01:00', 51.3), ping('10:00:00', 51.1), ping('10:00:30', 51.2)] };
+    const batch = {
+      pings: [ping('10:01:00', 51.3), ping('10:00:00', 51.1), ping('10:00:30', 51.2), ping('06:00:00', 50)],
+    };
     await trucker.post(`${path}/pings`, batch);
     await trucker.post(`${path}/pings`, batch);
 
@@ -149,6 +151,7 @@ describe('problems', () => {
     expect(await refusal(client.send('POST', `${path}/disputes`, { text: 'Again' }))).toBe(
       '409 already_reported',
     );
+    expect((await client.get(path)).actions).not.toContain('report');
     expect((await trucker.get(path)).disputes).toEqual([]);
     expect(await market.operator.all('/operator/disputes')).toMatchObject([
       { id: report.id, reported_by: 'client' },

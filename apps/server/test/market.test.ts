@@ -48,6 +48,7 @@ test('products are filtered and paged, cheapest first, without the inactive', as
   expect([...first.items, ...second.items].map((product) => product.unit_price_minor)).toEqual([
     200, 200, 200, 300,
   ]);
+  expect(await market.operator.all('/products?type=&max_price_minor=')).toHaveLength(7);
   expect(second.next_cursor).toBeNull();
   expect(await market.operator.all('/operator/products?q=FACING')).toHaveLength(8);
   expect(await refusal(market.operator.send('GET', '/products?cursor=nonsense'))).toBe('422 bad_cursor');

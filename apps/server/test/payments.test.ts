@@ -142,6 +142,19 @@ describe('paying', () => {
     expect(await ledger(market)).toHaveLength(1);
   });
 
+  test('a charge that never reached the gateway is not made once it is back', async () => {
+    const { market, gateway } = await start();
+    const { client, order } = await market.orderAt('bid_accepted');
+    gateway.fault = 'down';
+    expect(await market.pay(client, order)).toMatchObject({ status: 'failed' });
+    await market.advance(10 * SECOND);
+
+    gateway.fault = 'none';
+    await market.advance(HOUR);
+    expect(await ledger(market)).toMatchObject([{ outcome: 'declined' }]);
+    expect(await client.get(`/orders/${order.id}`)).toMatchObject({ charged_minor: 0, refunded_minor: 0 });
+  });
+
   test('1,000,000 bricks at 2500 come to exactly 2,500,000,000, and past the limit is 422', async () => {
     const { market } = await start();
     const product = await market.product({ unit_price_minor: 2500, stock: 1_000_000_000 });

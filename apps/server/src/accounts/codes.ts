@@ -1,5 +1,6 @@
 import type { ResetCode } from '@brickbid/domain/contract';
 import { DAY } from '@brickbid/domain/time';
+import { selectOperators } from '../notifications/notify';
 import type { Db } from '../platform/database/engine';
 import type { UserRow } from '../platform/database/tables';
 import { digest, readableCode, tidyCode } from '../platform/ids';
@@ -34,12 +35,7 @@ async function spendCode(tx: Tx, code: string, userId: string | null): Promise<b
 
 /** The code for the first operator's link; undefined once there is an operator. */
 export async function issueSetupCode(db: Db): Promise<string | undefined> {
-  const operator = await db
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'operator')
-    .where('deleted_at', 'is', null)
-    .executeTakeFirst();
+  const operator = await selectOperators(db).executeTakeFirst();
   return operator ? undefined : (await issueCode(db, null, 6)).code;
 }
 

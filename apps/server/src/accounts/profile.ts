@@ -30,6 +30,7 @@ export async function createProfile(
 }
 
 const VEHICLE_FIELDS = ['vehicle_type', 'capacity_bricks', 'plate'] as const;
+const SHOWN_TO_OTHERS = ['name', 'phone', 'company', ...VEHICLE_FIELDS];
 
 /** "ab12 cde" is the plate "AB12CDE", and no reason for a new approval. */
 const essence = (value: string | number) => String(value).toLowerCase().replace(/[\s-]/g, '');
@@ -48,7 +49,9 @@ export async function changeProfile(tx: Tx, userId: string, changes: ProfileChan
   if (Object.keys(userChanges).length > 0) {
     await tx.db.updateTable('users').set(userChanges).where('id', '=', userId).execute();
   }
-  tx.signal({ type: 'person_changed', user_id: userId });
+  const fields = Object.keys({ ...userChanges, ...truckerChanges });
+  if (fields.some((field) => SHOWN_TO_OTHERS.includes(field)))
+    tx.signal({ type: 'person_changed', user_id: userId });
   if (Object.keys(truckerChanges).length === 0) return;
 
   if (role !== 'trucker') {
@@ -64,5 +67,6 @@ export async function changeProfile(tx: Tx, userId: string, changes: ProfileChan
     .set({ ...details, available, ...(reapplies && { approval: 'pending', rejection_reason: null }) })
     .where('user_id', '=', userId)
     .execute();
+  if (available !== undefined) tx.signal({ type: 'offers_changed', trucker_id: userId });
   if (reapplies) await notifyOperators(tx, { kind: 'trucker_applied' });
 }

@@ -12,7 +12,7 @@ import { readOrder } from '../orders/parties';
 import { wholeList } from '../platform/database/queries';
 import { forRoles, type Caller, type Routes } from '../platform/http/api';
 import { listMessages, sendMessage } from './messages';
-import { listThreads, openThread, unreadColumn } from './threads';
+import { listThreads, markThreadRead, openThread } from './threads';
 
 export const chatRoutes: Routes = (api, platform) => {
   const { db } = platform;
@@ -75,12 +75,7 @@ export const chatRoutes: Routes = (api, platform) => {
     { config, schema: { summary: 'Mark a thread as read', params: ThreadParams, response: { 200: Thread } } },
     async ({ caller, params }) => {
       const { order, thread } = await threadAt(caller, params);
-      await db
-        .updateTable('threads')
-        .set(unreadColumn(order, caller.id), 0)
-        .where('order_id', '=', order.id)
-        .where('trucker_id', '=', thread.trucker_id)
-        .execute();
+      await platform.transact((tx) => markThreadRead(tx, order, thread.trucker_id, caller.id));
       return { ...thread, unread: 0 };
     },
   );

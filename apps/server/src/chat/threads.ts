@@ -1,11 +1,13 @@
 import type { Thread } from '@brickbid/domain/contract';
 import { inAftercare } from '@brickbid/domain/order-rules';
+import { sql } from 'kysely';
 import { readTrucker, type Trucker } from '../accounts/truckers';
 import { NAME_COLUMNS, shownName, type Named } from '../accounts/visibility';
+import { markingRead } from '../notifications/unread';
 import { obstacleToBid, readOwnBid } from '../orders/bids/eligibility';
 import type { BidRow, OrderRow } from '../platform/database/tables';
 import type { Caller } from '../platform/http/api';
-import type { Scope } from '../platform/platform';
+import type { Scope, Tx } from '../platform/platform';
 import { notFound } from '../platform/refusal';
 
 interface Parties {
@@ -78,3 +80,23 @@ export async function listThreads(scope: Scope, caller: Caller, order: OrderRow)
 
 export const unreadColumn = (order: OrderRow, userId: string) =>
   userId === order.client_id ? 'client_unread' : 'trucker_unread';
+
+/** The thread's notifications are read along with it. */
+export async function markThreadRead(
+  { db }: Tx,
+  order: OrderRow,
+  truckerId: string,
+  readerId: string,
+): Promise<void> {
+  await db
+    .updateTable('threads')
+    .set(unreadColumn(order, readerId), 0)
+    .where('order_id', '=', order.id)
+    .where('trucker_id', '=', truckerId)
+    .execute();
+  await markingRead(db, readerId)
+    .where('kind', '=', 'message_new')
+    .where('order_id', '=', order.id)
+    .where(sql`facts ->> 'trucker_id'`, '=', truckerId)
+    .execute();
+}

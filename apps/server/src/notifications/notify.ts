@@ -1,4 +1,5 @@
 import type { NotificationKind } from '@brickbid/domain/notifications';
+import type { Db } from '../platform/database/engine';
 import { inBatches } from '../platform/database/queries';
 import type { NotificationFacts, NotificationRow } from '../platform/database/tables';
 import { newId } from '../platform/ids';
@@ -31,13 +32,11 @@ export function notify(tx: Tx, notices: Notice[]): void {
     tx.signal({ type: 'notification', to: notification.user_id, notification });
 }
 
+export const selectOperators = (db: Db) =>
+  db.selectFrom('users').select('id').where('role', '=', 'operator').where('deleted_at', 'is', null);
+
 export async function notifyOperators(tx: Tx, notice: Omit<Notice, 'to'>): Promise<void> {
-  const operators = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'operator')
-    .where('deleted_at', 'is', null)
-    .execute();
+  const operators = await selectOperators(tx.db).execute();
   notify(
     tx,
     operators.map(({ id }) => ({ ...notice, to: id })),

@@ -1,26 +1,11 @@
 import { Notification, pageOf, PageQuery, ReadMarks, UnreadCount } from '@brickbid/domain/contract';
-import { sql } from 'kysely';
 import { mapPage, pageById } from '../platform/database/queries';
 import { forSignedIn, type Routes } from '../platform/http/api';
+import { countUnread, markingRead } from './unread';
 import { worded } from './wording';
-
-const MOST_COUNTED = 100;
-// Spelled as in the partial index, or SQLite won't use it.
-const isUnread = sql<boolean>`not read`;
 
 export const notificationRoutes: Routes = (api, platform) => {
   const { db } = platform;
-  const countUnread = async (userId: string) => {
-    const unread = db
-      .selectFrom('notifications')
-      .select('user_id')
-      .where('user_id', '=', userId)
-      .where(isUnread);
-    return db
-      .selectFrom(unread.limit(MOST_COUNTED).as('unread'))
-      .select((eb) => eb.fn.countAll<number>().as('count'))
-      .executeTakeFirstOrThrow();
-  };
 
   api.get(
     '/notifications',
@@ -45,7 +30,7 @@ export const notificationRoutes: Routes = (api, platform) => {
       config: forSignedIn,
       schema: { summary: 'How many are unread, up to 100', response: { 200: UnreadCount } },
     },
-    ({ caller }) => countUnread(caller.id),
+    ({ caller }) => countUnread(db, caller.id),
   );
 
   api.post(
@@ -55,13 +40,9 @@ export const notificationRoutes: Routes = (api, platform) => {
       schema: { summary: 'Mark some, or all, as read', body: ReadMarks, response: { 200: UnreadCount } },
     },
     async ({ caller, body }) => {
-      const all = db
-        .updateTable('notifications')
-        .set({ read: true })
-        .where('user_id', '=', caller.id)
-        .where(isUnread);
+      const all = markingRead(db, caller.id);
       await (body?.ids ? all.where('id', 'in', body.ids) : all).execute();
-      return countUnread(caller.id);
+      return countUnread(db, caller.id);
     },
   );
 };

@@ -1,11 +1,12 @@
 import type { ActionableOrder } from '@brickbid/domain/contract';
 import type { Party } from '@brickbid/domain/lifecycle';
+import { balanceOf } from '@brickbid/domain/order-rules';
 import type { Caller } from '../platform/http/api';
 import type { Platform } from '../platform/platform';
 import type { OrderChange } from './lifecycle/change';
 import { changeOrder } from './lifecycle/change-order';
 import { requireParty } from './parties';
-import { toActionableOrder } from './views';
+import { moneyShownToTrucker, toActionableOrder } from './views';
 
 type PartyWork<T> = (change: OrderChange, party: Party) => Promise<T>;
 
@@ -27,7 +28,11 @@ export function actOnOrder(
   work: PartyWork<void>,
 ): Promise<ActionableOrder> {
   return changeOwnOrder(platform, caller, orderId, async (change, party) => {
+    const { order, tx } = change;
+    const before = { ...order };
     await work(change, party);
-    return toActionableOrder(change.order, party, change.tx.now);
+    const view = toActionableOrder(order, party, tx.now);
+    const gaveUp = party === 'trucker' && order.trucker_id === null;
+    return gaveUp ? { ...view, ...moneyShownToTrucker(before, balanceOf(order)), actions: [] } : view;
   });
 }

@@ -65,9 +65,14 @@ export async function describeOrder(platform: Platform, caller: Caller, id: stri
       : [],
   ]);
 
+  const hasOpenReport = reports.some((report) => report.status === 'open');
+  const isRival = (actorId: string | null) =>
+    party === 'trucker' && actorId !== caller.id && actorId !== order.client_id;
+
   return {
     ...view,
-    events,
+    actions: view.actions.filter((action) => !(action === 'report' && hasOpenReport)),
+    events: events.map((event) => (isRival(event.actor_id) ? { ...event, actor_id: null } : event)),
     cancel_refund_minor: view.actions.includes('cancel')
       ? settlementFor(CANCEL_MOVE[party], order).refund
       : 0,

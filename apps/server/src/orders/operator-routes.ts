@@ -43,7 +43,7 @@ export const orderOperatorRoutes: Routes = (api, platform) => {
     ({ caller, params, body }) =>
       actOnOrder(platform, caller, params.id, async (change, party) => {
         await lockUser(change.tx, caller.id);
-        await cancelOrder(change, party, caller.id);
+        await cancelOrder(change, party, caller.id, body.expected_refund_minor);
         if (!isErased(change.order)) change.order.cancel_reason = body.reason;
       }),
   );

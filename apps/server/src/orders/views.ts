@@ -6,6 +6,13 @@ import { photoUrl } from '../photos/photos';
 import type { OrderRow } from '../platform/database/tables';
 import { roughSite } from './site';
 
+/** The money as if no other trucker had ever held the job, whose refunded fee would show in the real sums. */
+export function moneyShownToTrucker(order: OrderRow, balance = balanceOf(order)) {
+  const paidFee = order.status === 'bid_accepted' ? 0 : (order.delivery_fee_minor ?? 0);
+  const charged_minor = order.bricks_paid ? order.subtotal_minor + paidFee : 0;
+  return { charged_minor, refunded_minor: charged_minor - balance };
+}
+
 /** The row's other columns go no further: a reply holds only what its schema names. */
 export function toOrder(order: OrderRow, party: Party): Order {
   const fee = order.delivery_fee_minor;
@@ -22,7 +29,7 @@ export function toOrder(order: OrderRow, party: Party): Order {
 
   const holdsTheJob = order.trucker_id !== null && !isClosed(order.status);
   const hiddenSite = { ...roughSite(order), site_address: null, site_contact: null, notes: null };
-  return { ...whole, job_reference: null, ...(!holdsTheJob && hiddenSite) };
+  return { ...whole, ...moneyShownToTrucker(order), job_reference: null, ...(!holdsTheJob && hiddenSite) };
 }
 
 export function toActionableOrder(order: OrderRow, party: Party, now: Instant): ActionableOrder {

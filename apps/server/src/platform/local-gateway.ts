@@ -3,7 +3,7 @@ import { after, msBetween, SECOND } from '@brickbid/domain/time';
 import type { Clock } from './clock';
 import type { Engine } from './database/engine';
 import type { LedgerRow } from './database/tables';
-import type { PaymentGateway, Transfer } from './gateway';
+import type { ChargeOutcome, PaymentGateway, Transfer } from './gateway';
 
 const SLOW_ANSWER = PAYMENT_TIMEOUT + 2 * SECOND;
 
@@ -19,19 +19,19 @@ export function localGateway(engine: Engine, clock: Clock): PaymentGateway {
         .executeTakeFirstOrThrow(),
     );
 
+  async function answerTo(entry: Pick<LedgerRow, 'outcome' | 'answer_at'>): Promise<ChargeOutcome> {
+    const wait = Math.min(msBetween(clock.now(), entry.answer_at), SLOW_ANSWER);
+    if (wait > 0) await clock.timer(wait).rung;
+    return entry.outcome === 'charged' ? 'succeeded' : 'declined';
+  }
+
   return {
     test: true,
     async charge(transfer, method) {
-      const slow = method === 'test_slow';
-      const entry = await record(
-        transfer,
-        method === 'test_decline' ? 'declined' : 'charged',
-        slow ? SLOW_ANSWER : 0,
-      );
-      const wait = Math.min(msBetween(clock.now(), entry.answer_at), SLOW_ANSWER);
-      if (slow && wait > 0) await clock.timer(wait).rung;
-      return entry.outcome === 'charged' ? 'succeeded' : 'declined';
+      const outcome = method === 'test_decline' ? 'declined' : 'charged';
+      return answerTo(await record(transfer, outcome, method === 'test_slow' ? SLOW_ANSWER : 0));
     },
+    closeCharge: async (transfer) => answerTo(await record(transfer, 'declined')),
     async refund(transfer) {
       await record(transfer, 'refunded');
     },

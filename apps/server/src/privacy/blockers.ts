@@ -1,13 +1,11 @@
 import type { Blocker } from '@brickbid/domain/contract';
+import { selectOperators } from '../notifications/notify';
 import type { Db } from '../platform/database/engine';
 import type { Person } from './inventory/holdings';
 
 const ORDER = ['orders.id as order_id', 'orders.reference', 'orders.status'] as const;
 
 export const partyColumn = ({ role }: Person) => (role === 'trucker' ? 'trucker_id' : 'client_id');
-
-export const selectOperators = (db: Db) =>
-  db.selectFrom('users').select('id').where('role', '=', 'operator').where('deleted_at', 'is', null);
 
 export async function blockersOf(db: Db, person: Person): Promise<Blocker[]> {
   if (person.role === 'operator') {

@@ -1,9 +1,10 @@
 import type { Blocker } from '@brickbid/domain/contract';
 import { endSessions } from '../accounts/sessions';
+import { selectOperators } from '../notifications/notify';
 import type { UserRow } from '../platform/database/tables';
 import type { Platform, Tx } from '../platform/platform';
 import { conflict, found } from '../platform/refusal';
-import { blockersOf, partyColumn, selectOperators } from './blockers';
+import { blockersOf, partyColumn } from './blockers';
 import { cleanUp } from './clean-up';
 import { addToErasedList } from './erased-list';
 import { eraseRows, previewErasure } from './inventory/holdings';

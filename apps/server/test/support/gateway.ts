@@ -13,6 +13,7 @@ export function faultyGateway() {
     wrap: (local: PaymentGateway): PaymentGateway => ({
       test: true,
       charge: (...request) => through(() => local.charge(...request)),
+      closeCharge: (transfer) => through(() => local.closeCharge(transfer)),
       refund: (transfer) => through(() => local.refund(transfer)),
     }),
   };

@@ -99,7 +99,7 @@ export const StatusEvent = z.object({
   order_id: id,
   from_status: orderStatus.nullable(),
   to_status: orderStatus,
-  /** Null when a timer made the move. */
+  /** Null when a timer made the move, or someone whom the reader may not know. */
   actor_id: id.nullable(),
   at: instant,
 });
@@ -139,5 +139,7 @@ export const OperatorOrderQuery = PageQuery.extend({
   q: searchText,
 });
 
-export const Cancellation = z.object({ expected_refund_minor: z.int().optional() }).nullish();
-export const ForcedCancellation = z.object({ reason: text(FIELDS.reason) });
+const expectation = { expected_refund_minor: z.int().optional() };
+
+export const Cancellation = z.object(expectation).nullish();
+export const ForcedCancellation = z.object({ reason: text(FIELDS.reason), ...expectation });

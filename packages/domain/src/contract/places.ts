@@ -13,7 +13,7 @@ const latitude = z.coerce.number().min(-90).max(90);
 const longitude = z.coerce.number().min(-180).max(180);
 
 export const PlaceSearch = z.object({
-  q: z.string().max(100),
+  q: z.string().max(100).default(''),
   lat: latitude.optional(),
   lng: longitude.optional(),
 });

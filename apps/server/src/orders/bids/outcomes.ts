@@ -8,8 +8,7 @@ const bidsOf = ({ tx, order }: OrderChange) => tx.db.updateTable('bids').where('
 
 /** Active bids lose, but for the accepted one. */
 async function endBidding(change: OrderChange): Promise<void> {
-  const { tx, order } = change;
-  if (order.trucker_id) tx.signal({ type: 'offers_changed', trucker_id: order.trucker_id });
+  const { order } = change;
   if (order.bid_count === 0) return;
 
   const ended = await bidsOf(change)
@@ -30,9 +29,8 @@ async function endBidding(change: OrderChange): Promise<void> {
 
 /** Takes the job from its trucker, whose bid becomes `outcome`. */
 async function unassign(change: OrderChange, outcome: Pick<BidRow, 'status' | 'barred'>): Promise<void> {
-  const { tx, order } = change;
+  const { order } = change;
   await bidsOf(change).where('id', '=', order.accepted_bid_id).set(outcome).execute();
-  if (order.trucker_id) tx.signal({ type: 'offers_changed', trucker_id: order.trucker_id });
   order.bid_count = outcome.status === 'active' ? 1 : 0;
   order.accepted_bid_id = order.trucker_id = order.slot_start = order.slot_end = null;
   order.delivery_fee_minor = null;

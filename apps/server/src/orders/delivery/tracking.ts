@@ -1,6 +1,6 @@
 import type { Ping, PingBatch, Tracking } from '@brickbid/domain/contract';
 import { distanceKm, drivingMinutes } from '@brickbid/domain/geo';
-import { after, MINUTE, msBetween, SECOND, type Instant } from '@brickbid/domain/time';
+import { after, HOUR, MINUTE, msBetween, SECOND, type Instant } from '@brickbid/domain/time';
 import type { OrderRow, PingRow } from '../../platform/database/tables';
 import type { Scope } from '../../platform/platform';
 import type { OrderChange } from '../lifecycle/change';
@@ -10,6 +10,8 @@ import { knownSite } from '../site';
 /** A smaller difference between the clocks is more likely the time that the request took. */
 const LEAST_CLOCK_ERROR = 15 * SECOND;
 const FURTHEST_AHEAD = 2 * MINUTE;
+/** Where the trucker was before this delivery is none of the client's business. */
+const FURTHEST_BEFORE_DEPARTURE = HOUR;
 /** A day's pings. */
 const LONGEST_PATH = 2880;
 
@@ -21,11 +23,17 @@ export async function recordPings(
   if (order.status !== 'in_transit') throw wrongStatus(order);
   const clockError = msBetween(batch.sent_at ?? tx.now, tx.now);
   const correction = Math.abs(clockError) < LEAST_CLOCK_ERROR ? 0 : clockError;
+  const departure = await tx.db
+    .selectFrom('status_events')
+    .select('at')
+    .where('order_id', '=', order.id)
+    .where('to_status', '=', 'in_transit')
+    .executeTakeFirstOrThrow();
+  const earliest = Date.parse(departure.at) - FURTHEST_BEFORE_DEPARTURE;
+  const latest = Date.parse(tx.now) + FURTHEST_AHEAD;
 
   const rows = batch.pings
-    .filter(
-      ({ at }) => msBetween(tx.now, at) + correction <= FURTHEST_AHEAD && Date.parse(at) + correction > 0,
-    )
+    .filter(({ at }) => Date.parse(at) + correction >= earliest && Date.parse(at) + correction <= latest)
     .map(({ lat, lng, heading = null, at }): PingRow => ({
       order_id: order.id,
       trucker_id: truckerId,

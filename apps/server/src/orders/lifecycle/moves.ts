@@ -1,4 +1,4 @@
-import { isClosed, MOVES, STATUS_LABELS, type MoveName } from '@brickbid/domain/lifecycle';
+import { BOOKED_STATUSES, isClosed, MOVES, STATUS_LABELS, type MoveName } from '@brickbid/domain/lifecycle';
 import { canMove, dueOn, settlementFor } from '@brickbid/domain/order-rules';
 import type { OrderRow, PaymentRow } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
@@ -50,6 +50,8 @@ export async function applyMove(change: OrderChange, name: MoveName, actorId: st
       tell(change, truckerId, move.tells.trucker, { amount_minor: order.delivery_fee_minor ?? 0 });
     if (move.to === 'completed') await addToRecord(change, truckerId, 'completed_jobs');
     if (move.bids === 'bar' && from !== 'bid_accepted') await addToRecord(change, truckerId, 'cancellations');
+    if (BOOKED_STATUSES.includes(from) !== BOOKED_STATUSES.includes(move.to))
+      tx.signal({ type: 'offers_changed', trucker_id: truckerId });
   }
   if (move.to === from) return;
 

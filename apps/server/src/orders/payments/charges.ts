@@ -4,6 +4,7 @@ import { formatMoney } from '@brickbid/domain/money';
 import { dueOn } from '@brickbid/domain/order-rules';
 import { after, type Instant } from '@brickbid/domain/time';
 import type { PaymentRow } from '../../platform/database/tables';
+import type { ChargeOutcome, Transfer } from '../../platform/gateway';
 import type { Caller } from '../../platform/http/api';
 import type { RequestMark } from '../../platform/idempotency';
 import type { Platform } from '../../platform/platform';
@@ -76,22 +77,18 @@ async function recordAnswer(
   return settled;
 }
 
-const TRIES_AT_ONCE = 3;
-
-/** Asks the gateway under the charge's key, and records what it says. Undefined if it couldn't be settled. */
-export async function settleCharge(platform: Platform, charge: PaymentRow): Promise<PaymentRow | undefined> {
-  for (let tries = 1; tries <= TRIES_AT_ONCE; tries += 1) {
-    try {
-      const answer = await platform.gateway.charge(
-        await toTransfer(platform, charge),
-        charge.method ?? 'test_decline',
-      );
-      return await changeOrder(platform, charge.order_id, (change) =>
-        recordAnswer(change, charge, answer === 'succeeded'),
-      );
-    } catch (err) {
-      platform.log.warn({ err, payment: charge.id }, 'A charge is not settled yet');
-    }
+/** Puts a question to the gateway and records the answer. Undefined if the charge is still unsettled. */
+export async function settleCharge(
+  platform: Platform,
+  charge: PaymentRow,
+  ask: (transfer: Transfer) => Promise<ChargeOutcome>,
+): Promise<PaymentRow | undefined> {
+  try {
+    const succeeded = (await ask(await toTransfer(platform, charge))) === 'succeeded';
+    return await changeOrder(platform, charge.order_id, (change) => recordAnswer(change, charge, succeeded));
+  } catch (err) {
+    platform.log.warn({ err, payment: charge.id }, 'A charge is not settled yet');
+    return undefined;
   }
 }
 
@@ -115,8 +112,10 @@ export async function pay(
     return { charge: earlier ?? (await startCharge(change, request, mark)), isRepeat: earlier !== undefined };
   });
   if (isRepeat) return charge;
-  return (
-    (await platform.clock.within(PAYMENT_TIMEOUT, settleCharge(platform, charge))) ??
-    giveUpOn(platform, charge)
-  );
+
+  // A lost reply is asked for again at once, under the same key.
+  const attempt = () =>
+    settleCharge(platform, charge, (transfer) => platform.gateway.charge(transfer, request.method));
+  const settling = attempt().then((settled) => settled ?? attempt());
+  return (await platform.clock.within(PAYMENT_TIMEOUT, settling)) ?? giveUpOn(platform, charge);
 }

@@ -18,7 +18,8 @@ const KINDS: Record<string, string | undefined> = {
 /** Words for the faults that the field rules don't cover: a missing value, or one of the wrong kind. */
 function describe(issue: z.core.$ZodRawIssue): string | undefined {
   const name = issue.path?.findLast((key) => typeof key === 'string') ?? 'The body';
-  if (issue.input === undefined || issue.input === null) return `${name} is required`;
+  if (issue.input === undefined) return `${name} is required`;
+  if (issue.input === null) return issue.path?.length ? `${name} can't be null` : `${name} is required`;
   const unit = typeof issue.input === 'string' ? ' characters' : Array.isArray(issue.input) ? ' items' : '';
   switch (issue.code) {
     case 'invalid_type':
@@ -38,10 +39,16 @@ function describe(issue: z.core.$ZodRawIssue): string | undefined {
 
 const MOST_FAULTS_NAMED = 20;
 
+/** A form sends `?max_price_minor=` for a filter that was left empty. */
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart }) =>
   (input: unknown) => {
-    const result = schema.safeParse(input, { error: describe });
+    const result = schema.safeParse(httpPart === 'querystring' ? withoutBlanks(input as object) : input, {
+      error: describe,
+    });
     if (result.success) return { value: result.data };
     if (httpPart === 'params') return { error: notFound('record') };
 

@@ -1,8 +1,8 @@
 import { worded } from '../../notifications/wording';
-import { errorCode } from '../../platform/database/engine';
 import { inBatches } from '../../platform/database/queries';
 import type { NotificationRow } from '../../platform/database/tables';
 import type { Platform, Scope } from '../../platform/platform';
+import { Refusal } from '../../platform/refusal';
 import { exportedPart, readRows, type Person, type Row } from '../inventory/holdings';
 import { tiesOf, type Tie } from '../inventory/ties';
 
@@ -18,7 +18,7 @@ async function imageOf({ photoFiles }: Platform, id: string): Promise<string | n
     return `data:image/jpeg;base64,${(await photoFiles.read(id)).toString('base64')}`;
   } catch (error) {
     // An upload that was cut short has a row and no file.
-    if (errorCode(error) === 'ENOENT') return null;
+    if (error instanceof Refusal) return null;
     throw error;
   }
 }

@@ -28,7 +28,10 @@ export async function readRows(db: Db, tie: Tie, person: Person): Promise<Row[]>
 }
 
 export function exportedPart(tie: Tie): (row: Row) => Row {
-  const shown = columnsOf(tie).filter((column) => column.exported && (column.isTheirs || !column.isPersonal));
+  const withheld: string[] = tie.withheld ?? [];
+  const shown = columnsOf(tie).filter(
+    (column) => column.exported && (column.isTheirs || !column.isPersonal) && !withheld.includes(column.name),
+  );
   return (row) => Object.fromEntries(shown.map(({ name }) => [name, row[name]]));
 }
 

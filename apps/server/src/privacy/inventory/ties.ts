@@ -13,6 +13,8 @@ interface TieTo<Table extends keyof Tables> {
   erases: 'rows' | 'personal columns' | (keyof Tables[Table])[];
   /** The export's section. It shows the plain columns and the person's part, and never anyone else's. */
   exportedAs?: string;
+  /** Plain columns that would tell this person something private of someone else's. */
+  withheld?: (keyof Tables[Table])[];
   erasedAs?: ErasedKind;
   keptAs?: KeptKind;
 }
@@ -62,7 +64,7 @@ const OF_ROLE: Record<Role, Tie[]> = {
   ],
   trucker: [
     { table: 'truckers', where: { user_id: them }, erases: 'personal columns', exportedAs: 'vehicle_and_area', erasedAs: 'vehicle' },
-    { table: 'orders', where: { trucker_id: them }, erases: [], exportedAs: 'jobs', keptAs: 'jobs' },
+    { table: 'orders', where: { trucker_id: them }, erases: [], exportedAs: 'jobs', withheld: ['charged_minor', 'refunded_minor'], keptAs: 'jobs' },
     { table: 'status_events', where: { order_id: theyBidOn, actor_id: them }, erases: [], exportedAs: 'steps_taken' },
     { table: 'bids', where: { trucker_id: them }, erases: 'personal columns', exportedAs: 'bids', erasedAs: 'bid_notes', keptAs: 'bids' },
     // A review's words are about its trucker as much as by its client, so they go with either.
