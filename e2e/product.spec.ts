@@ -55,8 +55,27 @@ test('a product shows its pictures, drawing and figures', async ({ market, openA
   await expect(page.getByText('1 of 2')).toBeVisible();
   await button(page, 'Enlarge picture 1').click();
   await button(page, 'Zoom in').click();
-  await expect(page.getByRole('dialog').getByRole('img', { name: red.name })).toHaveJSProperty('width', 975);
+  const picture = page.getByRole('dialog').getByRole('img', { name: red.name });
+  await expect.poll(() => picture.boundingBox()).toMatchObject({ width: 975 });
   await expectSoundScreen(page, 'product-zoom');
+
+  await test.step('two fingers pinch the picture, and one drags it as far as its edge', async () => {
+    await button(page, 'Zoom out').click();
+    await expect.poll(() => picture.boundingBox()).toMatchObject({ x: 0, width: 390 });
+    const y = (await picture.boundingBox()).y + 100;
+    const browser = await page.context().newCDPSession(page);
+    const touch = (type, ...xs: number[]) =>
+      browser.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x, id) => ({ x, y, id })) });
+
+    await touch('touchStart', 145, 245);
+    await touch('touchMove', 95, 295);
+    await touch('touchEnd');
+    await expect.poll(() => picture.boundingBox()).toMatchObject({ x: -195, width: 780 });
+    await touch('touchStart', 50);
+    await touch('touchMove', 350);
+    await touch('touchEnd');
+    await expect.poll(() => picture.boundingBox()).toMatchObject({ x: 0, width: 780 });
+  });
 
   await page.goto(`/products/${dear.id}`);
   await field(page, 'Quantity').fill('80000');

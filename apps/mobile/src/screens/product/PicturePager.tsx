@@ -15,8 +15,9 @@ interface PicturePagerProps {
 export function PicturePager({ urls, width, children }: PicturePagerProps) {
   const pages = useRef<ScrollView>(null);
   const [current, setCurrent] = useState(0);
+  // Not animated: the tail of a swipe would cancel the animation, and the press with it.
   const turn = (by: number) =>
-    pages.current?.scrollTo({ x: ((current + by + urls.length) % urls.length) * width });
+    pages.current?.scrollTo({ x: ((current + by + urls.length) % urls.length) * width, animated: false });
 
   return (
     <YStack>

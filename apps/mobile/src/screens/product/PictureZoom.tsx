@@ -1,12 +1,16 @@
-import { View } from '@tamagui/core';
 import { useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { Button } from '@/components/button/Button';
-import { scrollBehaviour } from '@/components/layout/ScrollArea';
 import { Sheet } from '@/components/overlay/Sheet';
 import { ProductPicture } from '@/components/product/ProductPicture';
+import { afterGesture, WHOLE, type Finger, type Zoom } from './zoom';
 
-const MAGNIFICATION = 2.5;
+const MAGNIFIED: Zoom = { ...WHOLE, scale: 2.5 };
+
+const FRAME = { flexShrink: 1, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' } as const;
+
+/** Otherwise a browser takes a pinch or a drag for the whole page. */
+const OWN_GESTURES = Platform.select<object>({ web: { touchAction: 'none', userSelect: 'none' } });
 
 interface PictureZoomProps {
   name: string;
@@ -14,15 +18,31 @@ interface PictureZoomProps {
   onClose: () => void;
 }
 
-/** The whole picture, which can be magnified and then dragged about. */
+/** The whole picture, which a pinch or the button magnifies, and which can then be dragged about. */
 export function PictureZoom({ name, url, onClose }: PictureZoomProps) {
   const [width, setWidth] = useState(0);
-  const [zoomed, setZoomed] = useState(false);
-  const down = useRef<ScrollView>(null);
-  const across = useRef<ScrollView>(null);
   const height = Math.min(width, useWindowDimensions().height * 0.55);
-  const scale = zoomed ? MAGNIFICATION : 1;
-  const margin = (scale - 1) / 2;
+  const [zoom, setZoom] = useState(WHOLE);
+  const fingers = useRef<Finger[]>([]);
+  const isWhole = zoom.scale === 1;
+
+  // Drawn magnified and scaled down from there, so that it stays sharp.
+  const transform = [
+    { translateX: zoom.x * width },
+    { translateY: zoom.y * height },
+    { scale: zoom.scale / MAGNIFIED.scale },
+  ];
+
+  function track({ nativeEvent }: GestureResponderEvent) {
+    fingers.current = nativeEvent.touches.map(({ pageX, pageY }) => ({ pageX, pageY }));
+    return fingers.current;
+  }
+
+  function follow(event: GestureResponderEvent) {
+    const from = fingers.current;
+    const to = track(event);
+    setZoom((last) => afterGesture(last, from, to, { width, height }));
+  }
 
   return (
     <Sheet
@@ -32,33 +52,34 @@ export function PictureZoom({ name, url, onClose }: PictureZoomProps) {
       title={name}
       onClose={onClose}
       footer={
-        <Button variant="outline" icon={zoomed ? 'remove' : 'add'} onPress={() => setZoomed(!zoomed)}>
-          {zoomed ? 'Zoom out' : 'Zoom in'}
+        <Button
+          variant="outline"
+          icon={isWhole ? 'add' : 'remove'}
+          onPress={() => setZoom(isWhole ? MAGNIFIED : WHOLE)}
+        >
+          {isWhole ? 'Zoom in' : 'Zoom out'}
         </Button>
       }
     >
-      <View height={height} flexShrink={1} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        style={[FRAME, OWN_GESTURES, { height }]}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderStart={track}
+        onResponderEnd={track}
+        onResponderMove={follow}
+      >
         {width > 0 && (
-          <ScrollView
-            ref={down}
-            onContentSizeChange={() => down.current?.scrollTo({ y: height * margin, animated: false })}
-          >
-            <ScrollView
-              {...scrollBehaviour}
-              ref={across}
-              horizontal
-              onContentSizeChange={() => across.current?.scrollTo({ x: width * margin, animated: false })}
-            >
-              <ProductPicture
-                url={url}
-                alt={name}
-                fit="contain"
-                size={width * scale}
-                height={height * scale}
-                borderRadius={0}
-              />
-            </ScrollView>
-          </ScrollView>
+          <View style={{ transform, pointerEvents: 'none' }}>
+            <ProductPicture
+              url={url}
+              alt={name}
+              fit="contain"
+              borderRadius={0}
+              size={width * MAGNIFIED.scale}
+              height={height * MAGNIFIED.scale}
+            />
+          </View>
         )}
       </View>
     </Sheet>
