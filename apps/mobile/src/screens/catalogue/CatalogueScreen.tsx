@@ -8,7 +8,8 @@ import { FilterBar, PriceFilter } from './FilterBar';
 import { NO_FILTERS, type Filters } from './filters';
 
 function ComparePill() {
-  const { ticks } = useTicks();
+  // The tick is drawn first, and the pill follows.
+  const { ticks } = useDeferredValue(useTicks());
   if (ticks.length === 0) return null;
   return (
     <FloatingPill label="Compare" icon="git-compare-outline" count={ticks.length} href={compareLink(ticks)} />

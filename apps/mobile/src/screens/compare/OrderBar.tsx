@@ -3,6 +3,8 @@ import type { Product } from '@brickbid/domain/contract';
 import { formatMoney } from '@brickbid/domain/money';
 import { formatNumber } from '@brickbid/domain/numbers';
 import { quantityProblem, subtotalOf } from '@brickbid/domain/pricing';
+import type { WallPlan } from '@brickbid/domain/wall';
+import { memo, useDeferredValue } from 'react';
 import { Button } from '@/components/button/Button';
 import { checkoutLink } from '@/components/product/checkout-link';
 import { Caption, Small } from '@/components/text/Text';
@@ -13,8 +15,11 @@ import { LabelSlot, Line, Slot } from './Grid';
 
 /** A button under each column: for the wall's count, or without a wall for the minimum order. */
 export function OrderBar({ products }: { products: Product[] }) {
+  return <Offers products={products} plan={useDeferredValue(useWall().plan)} />;
+}
+
+const Offers = memo(function Offers({ products, plan }: { products: Product[]; plan: WallPlan | undefined }) {
   const market = useMarket();
-  const { plan } = useWall();
 
   const offers = products.map((product) => {
     const quantity = plan ? orderForWall(product, plan, market).quantity : product.min_order;
@@ -57,4 +62,4 @@ export function OrderBar({ products }: { products: Product[] }) {
       })}
     </Line>
   );
-}
+});
