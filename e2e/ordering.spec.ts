@@ -108,6 +108,51 @@ test('acceptance check 6: a declined or slow payment fails, and the order stays 
   await expect(button(page, /^Accept £350.00/)).toBeVisible();
 });
 
+test('when stock has run short, accepting and paying say how much is left and charge nothing', async ({
+  market,
+  openAs,
+}) => {
+  const { client, order, product } = await market.orderAt('awaiting_bids');
+  const changeStock = (delta: number) =>
+    market.operator.post(`/operator/products/${product.id}/stock`, { delta });
+  const page = await openAs(client, `/orders/${order.id}`);
+  const refusal = page.getByRole('dialog').getByRole('alert');
+
+  await button(page, /^Accept £350.00/).click();
+  await changeStock(-9600);
+  await button(page, 'Accept bid').click();
+  await expect(refusal).toContainText(/400.*This order needs 1,000, so nothing was charged/);
+  await expectSoundScreen(page, 'accept-short-stock');
+
+  await changeStock(600);
+  await button(page, 'Accept bid').click();
+  await button(page, 'Pay now').click();
+  await changeStock(-1);
+  await button(page, 'Pay £1,200.00').click();
+  await expect(refusal).toContainText(/999.*This order needs 1,000, so nothing was charged/);
+  expect(await client.get(`/orders/${order.id}`)).toMatchObject({ status: 'bid_accepted', charged_minor: 0 });
+});
+
+test('a payment that gets no answer says so, and trying again charges once', async ({ market, openAs }) => {
+  const { client, order } = await market.orderAt('bid_accepted');
+  const page = await openAs(client, `/orders/${order.id}/payment`);
+  allowConsoleError(page, /ERR_FAILED/);
+  await page.route('**/payments', (route) => route.abort());
+
+  await button(page, 'Pay now').click();
+  await button(page, 'Pay £1,200.00').click();
+  await expect(page.getByText('No answer came, so the payment may have gone through.')).toBeVisible();
+  await expect(page.getByText(FAILED)).toBeHidden();
+  await expectSoundScreen(page, 'payment-unanswered');
+
+  await page.unroute('**/payments');
+  await button(page, 'Pay £1,200.00').click();
+  await expect(page.getByText('Paid and booked')).toBeVisible();
+  expect((await client.get(`/orders/${order.id}`)).payments).toMatchObject([
+    { status: 'success', amount_minor: 120_000 },
+  ]);
+});
+
 test('acceptance check 7: paying confirms the order at subtotal plus fee and takes the stock, by keyboard alone', async ({
   market,
   openAs,

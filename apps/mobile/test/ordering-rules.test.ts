@@ -54,6 +54,13 @@ test('held rows keep their places and show the latest terms, and no open bid is 
   );
 });
 
+test('a held row shows its new fee at once, and its new note only when it may move', () => {
+  const seen = { ...bid('a', 300), note: 'Kerbside' };
+  const edited = { ...bid('a', 350), note: 'Kerbside, or by crane if there is room to stand it' };
+  expect(rowsHolding([seen], [edited])).toEqual([{ ...edited, note: 'Kerbside' }]);
+  expect(rowsHolding([], [edited])).toEqual([edited]);
+});
+
 test('the calendar holds each date of its range once, under its own weekday', () => {
   fc.assert(
     fc.property(

@@ -5,12 +5,12 @@ import { keys } from './keys';
 import { usePagedQuery } from './paging';
 import { rereadOrder } from './query-client';
 
-export const readOrder = (id: string) => api.get<OrderDetail>(`/orders/${encodeURIComponent(id)}`);
+const readOrder = (id: string) => api.get<OrderDetail>(`/orders/${encodeURIComponent(id)}`);
 
 export const useOrder = (id: string) =>
   useQuery({ queryKey: keys.orderDetail(id), queryFn: () => readOrder(id) });
 
-export interface OrderFilter {
+interface OrderFilter {
   state?: 'active' | 'past';
   q?: string;
 }

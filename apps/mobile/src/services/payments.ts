@@ -8,7 +8,7 @@ import { isOnline } from './connection';
 import { useOrderMutation } from './orders';
 
 /** `unknown`: no answer came, so the payment may have gone either way. */
-export type PaymentOutcome = 'paid' | 'failed' | 'unknown';
+type PaymentOutcome = 'paid' | 'failed' | 'unknown';
 
 const ASK_EVERY = SECOND;
 const MOST_ASKS = PAYMENT_TIMEOUT / ASK_EVERY + 3;

@@ -4,16 +4,15 @@ import { isClosed } from '@brickbid/domain/lifecycle';
 import { formatMoney, type MoneyStyle } from '@brickbid/domain/money';
 import { countOf, formatNumber } from '@brickbid/domain/numbers';
 import { useMedia } from '@tamagui/core';
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import type { Href } from 'expo-router';
 import { useMarket } from '@/services/market';
 import { size } from '@/styles/tokens';
-import { Tappable } from '../button/Tappable';
-import { Divider } from '../card/Card';
+import { LinkCard } from '../card/LinkCard';
 import { Tag } from '../feedback/Tag';
 import { Icon } from '../icon/Icon';
 import { ProductPicture } from '../product/ProductPicture';
-import { Body, Caption, Muted, Price } from '../text/Text';
+import { Body, Caption, Muted } from '../text/Text';
 import { StatusTag } from './StatusTag';
 
 /** What the row's amount stands for, where it is not simply the total. */
@@ -27,41 +26,32 @@ function amountNote(order: Order, style: MoneyStyle): string | undefined {
 export function OrderRow({ order, href }: { order: Order; href: Href }) {
   const market = useMarket();
   const { narrow } = useMedia();
-  const note = amountNote(order, market);
   const place = order.job_reference ?? order.site_address ?? order.site_town;
   return (
-    <Tappable
+    <LinkCard
       href={href}
-      gap="$md"
-      padding="$lg"
-      borderRadius="$panel"
-      backgroundColor="$card"
-      pressStyle={{ backgroundColor: '$pressed' }}
+      tags={
+        <>
+          <StatusTag status={order.status} />
+          {order.status === 'awaiting_bids' && order.bid_count > 0 && (
+            <Tag tone="warning">{countOf(order.bid_count, 'bid')}</Tag>
+          )}
+        </>
+      }
+      figure={formatMoney(order.total_minor ?? order.subtotal_minor, market)}
+      figureNote={amountNote(order, market)}
     >
-      <XStack alignItems="center" gap="$md">
-        <ProductPicture url={order.product.image_url} size={size.thumbnail} />
-        <YStack flex={1} gap="$xxs">
-          <Body bold numberOfLines={2}>
-            {order.product.name}
-          </Body>
-          <Muted>
-            {formatNumber(order.quantity, market)} for {formatDate(order.wanted_date, market)}
-          </Muted>
-          <Caption numberOfLines={1}>{[order.reference, place].filter(Boolean).join(' · ')}</Caption>
-        </YStack>
-        {!narrow && <Icon name="chevron-forward" size={18} color="muted" />}
-      </XStack>
-      <Divider />
-      <XStack flexWrap="wrap" alignItems="center" gap="$sm">
-        <StatusTag status={order.status} />
-        {order.status === 'awaiting_bids' && order.bid_count > 0 && (
-          <Tag tone="warning">{countOf(order.bid_count, 'bid')}</Tag>
-        )}
-        <YStack flexGrow={1} alignItems="flex-end" maxWidth="100%">
-          <Price>{formatMoney(order.total_minor ?? order.subtotal_minor, market)}</Price>
-          {note && <Caption>{note}</Caption>}
-        </YStack>
-      </XStack>
-    </Tappable>
+      <ProductPicture url={order.product.image_url} size={size.thumbnail} />
+      <YStack flex={1} gap="$xxs">
+        <Body bold numberOfLines={2}>
+          {order.product.name}
+        </Body>
+        <Muted>
+          {formatNumber(order.quantity, market)} for {formatDate(order.wanted_date, market)}
+        </Muted>
+        <Caption numberOfLines={1}>{[order.reference, place].filter(Boolean).join(' · ')}</Caption>
+      </YStack>
+      {!narrow && <Icon name="chevron-forward" size={18} color="muted" />}
+    </LinkCard>
   );
 }

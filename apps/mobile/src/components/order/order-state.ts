@@ -6,7 +6,6 @@ import type { OrderState } from '@brickbid/domain/order-rules';
 export function stateOf(order: OrderDetail): OrderState {
   return {
     ...order,
-    bricks_paid: order.events.some((event) => event.to_status === 'confirmed'),
     closed_at: order.events.find((event) => isClosed(event.to_status))?.at ?? null,
     reviewed: order.review !== null,
   };

@@ -7,6 +7,7 @@ import { Button } from '@/components/button/Button';
 import { ButtonRow } from '@/components/button/ButtonRow';
 import { Notice } from '@/components/feedback/Notice';
 import { FormError } from '@/components/form/FormError';
+import { FootEnd } from '@/components/order/FootEnd';
 import { Muted, Price, Small } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
 import { useCheckoutDraft } from '@/stores/checkout-draft';
@@ -30,7 +31,7 @@ export function CheckoutFoot({ quote, isPlacing }: { quote: Quote; isPlacing: bo
   const faulty = FIELD_NAMES.filter(([field]) => errors[field]).map(([, name]) => name);
 
   return (
-    <>
+    <FootEnd>
       {isUnsure ? (
         <Notice tone="warning">No answer came to your last try. Ask again: it can’t be ordered twice.</Notice>
       ) : (
@@ -49,6 +50,6 @@ export function CheckoutFoot({ quote, isPlacing }: { quote: Quote; isPlacing: bo
           Ask for bids
         </Button>
       </ButtonRow>
-    </>
+    </FootEnd>
   );
 }

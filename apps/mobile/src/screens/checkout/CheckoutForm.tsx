@@ -3,6 +3,7 @@ import { FIELDS } from '@brickbid/domain/fields';
 import { FormikProvider } from 'formik';
 import { Section } from '@/components/card/Section';
 import { FormTextField } from '@/components/form/FormTextField';
+import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import type { CheckoutValues } from '@/validators/checkout';
 import { CheckoutFoot } from './CheckoutFoot';
@@ -35,28 +36,39 @@ export function CheckoutForm({ product, origin, initialValues }: CheckoutFormPro
   return (
     <FormikProvider value={form}>
       <Screen
+        wide
         title="Checkout"
         back={`/products/${product.id}`}
         footer={<CheckoutFoot quote={quote} isPlacing={isPlacing} />}
       >
-        <QuoteCard product={product} quote={quote} />
-        <EarlierSites />
-        <SiteFields truckersNearby={quote.truckers_nearby} />
-        <DateField quote={quote} />
-        <Section title="Anything else">
-          <FormTextField
-            name="notes"
-            label="Notes (optional)"
-            hint="Only the trucker you choose sees these."
-            multiline
-            limit={FIELDS.notes.max}
-          />
-          <FormTextField
-            name="job_reference"
-            label="Job reference (optional)"
-            hint="Your own, for the receipt and for search."
-          />
-        </Section>
+        <Columns
+          first={
+            <>
+              <QuoteCard product={product} quote={quote} />
+              <EarlierSites />
+            </>
+          }
+          second={
+            <>
+              <SiteFields truckersNearby={quote.truckers_nearby} />
+              <DateField quote={quote} />
+              <Section title="Anything else">
+                <FormTextField
+                  name="notes"
+                  label="Notes (optional)"
+                  hint="Only the trucker you choose sees these."
+                  multiline
+                  limit={FIELDS.notes.max}
+                />
+                <FormTextField
+                  name="job_reference"
+                  label="Job reference (optional)"
+                  hint="Your own, for the receipt and for search."
+                />
+              </Section>
+            </>
+          }
+        />
       </Screen>
       {change && <TermsDialog change={change} onAgree={agree} onClose={dismiss} />}
       {earlier && <EarlierOrderDialog order={earlier} onPlaceAnother={placeAnother} onClose={dismiss} />}

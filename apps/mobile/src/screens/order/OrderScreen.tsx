@@ -7,10 +7,12 @@ import { XStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import { Button } from '@/components/button/Button';
 import { Icon } from '@/components/icon/Icon';
+import { Columns } from '@/components/layout/Columns';
 import { LoadedScreen } from '@/components/layout/LoadedScreen';
 import { Screen } from '@/components/layout/Screen';
 import { DocumentRow } from '@/components/list/DocumentRow';
 import { DeliveryFacts, siteName } from '@/components/order/DeliveryFacts';
+import { FootEnd } from '@/components/order/FootEnd';
 import { OrderMoney } from '@/components/order/OrderMoney';
 import { checkoutLink } from '@/components/product/checkout-link';
 import { Small } from '@/components/text/Text';
@@ -37,33 +39,49 @@ export function OrderScreen() {
 
 function Order({ order }: { order: OrderDetail }) {
   const market = useMarket();
+  const foot = footFor(order, market);
   const isBidding = order.status === 'awaiting_bids';
   const endedEarly = order.status === 'cancelled' || order.status === 'expired';
   return (
     <Screen
       // These changes redraw the whole page, which should then be read from the top.
-      key={`${isBidding}-${endedEarly}`}
+      key={`${isBidding}-${order.due_minor > 0}-${endedEarly}`}
+      wide
       title={`Order ${order.reference}`}
       subtitle={`${formatNumber(order.quantity, market)} × ${order.product.name}`}
       back="/orders"
-      footer={footFor(order, market)}
+      footer={foot && <FootEnd>{foot}</FootEnd>}
     >
-      {order.status === 'confirmed' && <PaidSummary order={order} />}
-      <StatusCard order={order} />
-      {isBidding && <OpenBids order={order} />}
-      <TrackingCard order={order} />
-      <ReviewCard order={order} />
-      <TruckerCard order={order} />
-      <ThreadLinks orderId={order.id} />
-      <OrderMoney order={order}>
-        {order.charged_minor > 0 && (
-          <DocumentRow title="Receipt" subtitle="Save, print or share" href={`/orders/${order.id}/receipt`} />
-        )}
-      </OrderMoney>
-      <DeliveryFacts order={order} />
-      {!isBidding && <LostBids orderId={order.id} />}
-      <DisputeCard order={order} />
-      <CancelOrder order={order} />
+      <Columns
+        first={
+          <>
+            {order.status === 'confirmed' && <PaidSummary order={order} />}
+            <StatusCard order={order} />
+            {isBidding && <OpenBids order={order} />}
+            <TrackingCard order={order} />
+            <ReviewCard order={order} />
+            <TruckerCard order={order} />
+            <ThreadLinks orderId={order.id} />
+          </>
+        }
+        second={
+          <>
+            <OrderMoney order={order}>
+              {order.charged_minor > 0 && (
+                <DocumentRow
+                  title="Receipt"
+                  subtitle="Save, print or share"
+                  href={`/orders/${order.id}/receipt`}
+                />
+              )}
+            </OrderMoney>
+            <DeliveryFacts order={order} />
+            {!isBidding && <LostBids orderId={order.id} />}
+            <DisputeCard order={order} />
+            <CancelOrder order={order} />
+          </>
+        }
+      />
     </Screen>
   );
 }

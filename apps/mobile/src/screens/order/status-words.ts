@@ -1,13 +1,12 @@
-import { formatDateTime, formatTime } from '@brickbid/domain/calendar';
+import { formatTime } from '@brickbid/domain/calendar';
 import type { Market, OrderDetail } from '@brickbid/domain/contract';
 import { formatMoney } from '@brickbid/domain/money';
-import { stateOf } from '@/components/order/order-state';
 
 function reopening(order: OrderDetail): string | undefined {
   const event = order.events.at(-1);
   if (!event?.from_status) return undefined;
   if (!event.actor_id) return 'The time to pay ran out, so the bid is no longer held. Bidding is open again.';
-  return stateOf(order).bricks_paid
+  return order.bricks_paid
     ? 'The trucker cancelled. Your bricks stay paid for and reserved, so you will pay only the new delivery fee.'
     : 'The trucker cancelled, so bidding is open again. Nothing was charged.';
 }
@@ -36,7 +35,7 @@ export function statusWords(order: OrderDetail, market: Market): string | undefi
       return order.arrived_at ? `The truck arrived at ${formatTime(order.arrived_at, market)}.` : undefined;
     case 'delivered':
     case 'completed':
-      return order.delivered_at ? `Delivered ${formatDateTime(order.delivered_at, market)}.` : undefined;
+      return undefined;
     case 'expired':
       return `No bid was taken up before bidding closed. ${moneyBack(order, market)}`;
     case 'cancelled':

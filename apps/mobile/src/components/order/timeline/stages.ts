@@ -1,16 +1,8 @@
 import type { OrderDetail, StatusEvent } from '@brickbid/domain/contract';
-import { isClosed, STATUS_LABELS, type OrderStatus } from '@brickbid/domain/lifecycle';
+import { isClosed, ORDER_STATUSES, STATUS_LABELS, type OrderStatus } from '@brickbid/domain/lifecycle';
 import type { Instant } from '@brickbid/domain/time';
 
-const JOURNEY: OrderStatus[] = [
-  'awaiting_bids',
-  'bid_accepted',
-  'confirmed',
-  'loading',
-  'in_transit',
-  'delivered',
-  'completed',
-];
+const JOURNEY = ORDER_STATUSES.slice(0, ORDER_STATUSES.indexOf('completed') + 1);
 
 type Timed = Pick<OrderDetail, 'status' | 'events' | 'arrived_at'>;
 

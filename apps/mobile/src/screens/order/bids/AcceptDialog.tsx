@@ -9,6 +9,7 @@ import { dueLines } from '@/components/order/money-lines';
 import { MoneyLines } from '@/components/order/MoneyLines';
 import { refusalWords } from '@/components/order/refusal-words';
 import { Dialog } from '@/components/overlay/Dialog';
+import { Small } from '@/components/text/Text';
 import { useAcceptBid } from '@/services/bids';
 import { useMarket } from '@/services/market';
 import { withBid } from './bid-price';
@@ -78,7 +79,7 @@ export function AcceptDialog({ order, bid, latest, onReview, onClose }: AcceptDi
     <Dialog
       open
       title="Accept this bid?"
-      message={`${bid.trucker.name}, ${formatSlot(bid, market)}`}
+      message={`${bid.trucker.name}\n${formatSlot(bid, market)}`}
       cancelLabel="Back"
       confirmLabel="Accept bid"
       loading={accept.isPending}
@@ -86,6 +87,7 @@ export function AcceptDialog({ order, bid, latest, onReview, onClose }: AcceptDi
       onConfirm={confirm}
       onClose={onClose}
     >
+      {latest?.note && <Small textAlign="center">“{latest.note}”</Small>}
       <MoneyLines lines={dueLines(withBid(order, bid), market)} />
       <Notice icon="timer-outline">
         {`You then have ${formatDuration(TIME_TO_PAY)} to pay, and any other bids are turned down. Nothing is charged yet.`}

@@ -19,7 +19,7 @@ import { useSteadyRows } from './useSteadyRows';
 export function BidList({ order, bids }: { order: OrderDetail; bids: ListedBid[] }) {
   const { rows, isSorted, sort, touchHandlers } = useSteadyRows(bids);
   const [chosen, setChosen] = useState<ListedBid>();
-  const others = bids.filter((bid) => !rows.includes(bid));
+  const others = bids.filter((bid) => !rows.some(({ id }) => id === bid.id));
   const openCount = rows.filter((row) => row.available).length;
 
   const sorting = (

@@ -29,7 +29,7 @@ export function useSteadyRows(bids: ListedBid[]) {
 
   return {
     rows,
-    isSorted: rows.filter((row) => row.available).every((row, index) => row === sorted[index]),
+    isSorted: rows.filter((row) => row.available).every((row, index) => row.id === sorted[index]?.id),
     sort: () => setHeld(held && sorted),
     touchHandlers: {
       onPointerEnter: hold,
