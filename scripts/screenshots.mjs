@@ -1,0 +1,18 @@
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { announce, inRoot, npm } from './lib/run.mjs';
+
+const taken = await mkdtemp(join(tmpdir(), 'brickbid-screenshots-'));
+await npm(['run', 'test:browser', '--', 'e2e/demo.spec.ts'], { env: { ...process.env, SCREENSHOTS: taken } });
+
+await mkdir(inRoot('docs/screenshots'), { recursive: true });
+for (const file of await readdir(taken)) {
+  const name = /^readme-(.+)-390\.png$/.exec(file)?.[1];
+  if (!name) continue;
+  const picture = `docs/screenshots/${name}.png`;
+  await sharp(join(taken, file)).png({ palette: true, effort: 10, dither: 0.5 }).toFile(inRoot(picture));
+  announce(`Saved ${picture}`);
+}
+await rm(taken, { recursive: true });
