@@ -5,7 +5,6 @@ import { SkeletonRows } from './Skeleton';
 
 export interface Failure {
   message: string;
-  offline?: boolean;
 }
 
 interface QueryViewProps<Data> {
@@ -20,7 +19,5 @@ export function QueryView<Data>({ query, loading = <SkeletonRows />, children }:
 
   const { error, isPaused, refetch } = query;
   if (!error && !isPaused) return loading;
-  return (
-    <ErrorState offline={isPaused || error?.offline} message={error?.message} onRetry={() => refetch()} />
-  );
+  return <ErrorState offline={isPaused} message={error?.message} onRetry={() => refetch()} />;
 }

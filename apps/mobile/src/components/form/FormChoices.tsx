@@ -1,9 +1,8 @@
-import { Checkbox, type CheckboxProps } from '../input/Checkbox';
 import { ChoiceChips, type ChoiceChipsProps } from '../input/ChoiceChips';
 import { Select, type SelectProps } from '../input/Select';
 import { useFormField } from './useFormField';
 
-type Named<Props> = Omit<Props, 'value' | 'checked' | 'onChange' | 'error'> & { name: string };
+type Named<Props> = Omit<Props, 'value' | 'onChange' | 'error'> & { name: string };
 
 export function FormChoiceChips<Value>({ name, ...props }: Named<ChoiceChipsProps<Value>>) {
   const { value, error, onChange } = useFormField<Value>(name);
@@ -13,9 +12,4 @@ export function FormChoiceChips<Value>({ name, ...props }: Named<ChoiceChipsProp
 export function FormSelect<Value>({ name, ...props }: Named<SelectProps<Value>>) {
   const { value, error, onChange } = useFormField<Value>(name);
   return <Select {...props} value={value} error={error} onChange={onChange} />;
-}
-
-export function FormCheckbox({ name, ...props }: Named<CheckboxProps>) {
-  const { value, onChange } = useFormField<boolean>(name);
-  return <Checkbox {...props} checked={value} onChange={onChange} />;
 }

@@ -10,13 +10,12 @@ interface SwitchRowProps {
   description?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
-  disabled?: boolean;
   /** Has a row's padding, for use in a `RowGroup`. */
   padded?: boolean;
 }
 
 /** The whole row is the switch, which a gloved thumb can hit. */
-export function SwitchRow({ label, description, checked, onChange, disabled, padded }: SwitchRowProps) {
+export function SwitchRow({ label, description, checked, onChange, padded }: SwitchRowProps) {
   return (
     <Tappable
       role="switch"
@@ -26,7 +25,6 @@ export function SwitchRow({ label, description, checked, onChange, disabled, pad
       gap="$md"
       minHeight="$target"
       borderRadius="$panel"
-      disabled={disabled}
       onPress={() => onChange(!checked)}
       {...(padded && { paddingHorizontal: '$lg', paddingVertical: '$md', outlineOffset: -2 })}
     >
@@ -40,7 +38,6 @@ export function SwitchRow({ label, description, checked, onChange, disabled, pad
         alignItems={checked ? 'flex-end' : 'flex-start'}
         borderRadius="$pill"
         backgroundColor={checked ? '$brand' : '$outline'}
-        opacity={disabled ? 0.45 : 1}
       >
         <View
           width={26}

@@ -1,5 +1,5 @@
 import { View } from '@tamagui/core';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { size } from '@/styles/tokens';
 import { Column, ColumnWidth } from './Column';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollArea } from './ScrollArea';
+import { TopOffset } from './TopOffset';
 import { useDocumentTitle } from './useDocumentTitle';
 
 interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
@@ -38,7 +39,12 @@ export function Screen({
 
   return (
     <ColumnWidth value={wide ? size.wide : size.column}>
-      <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        role="main"
+        behavior="padding"
+        keyboardVerticalOffset={use(TopOffset)}
+        style={{ flex: 1 }}
+      >
         <View
           flex={1}
           backgroundColor="$card"

@@ -2,6 +2,7 @@ import { styled, View } from '@tamagui/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
+import { useOnline } from '@/services/connection';
 import { space } from '@/styles/tokens';
 
 import { useColumnStyle } from '../layout/Column';
@@ -25,6 +26,8 @@ export function CardList<Item>({ renderItem, header, empty, onRefresh, ...list }
   const column = useColumnStyle();
   // Only a pull shows the wheel: a refetch in the background would make the list jump.
   const [pulled, setPulled] = useState(false);
+  // Offline, the read waits for a signal, and the wheel would turn until then.
+  const online = useOnline();
 
   function refresh() {
     setPulled(true);
@@ -46,7 +49,7 @@ export function CardList<Item>({ renderItem, header, empty, onRefresh, ...list }
       ListEmptyComponent={empty}
       contentContainerStyle={[column, { flexGrow: 1, paddingTop: space.lg, paddingBottom: END_SPACE }]}
       windowSize={7}
-      refreshing={pulled}
+      refreshing={pulled && online}
       onRefresh={onRefresh && refresh}
       {...list}
     />

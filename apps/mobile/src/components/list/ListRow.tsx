@@ -14,8 +14,6 @@ interface ListRowProps extends Action, PropsWithChildren {
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** A control of its own, kept outside the row's touch target. */
-  control?: ReactNode;
   chevron?: boolean;
   bold?: boolean;
   danger?: boolean;
@@ -23,46 +21,38 @@ interface ListRowProps extends Action, PropsWithChildren {
 }
 
 const LAYOUT = {
-  flex: 1,
   flexDirection: 'row',
   alignItems: 'center',
   gap: '$md',
   minHeight: 56,
-  paddingLeft: '$lg',
+  paddingHorizontal: '$lg',
   paddingVertical: '$md',
+  borderRadius: '$panel',
+  backgroundColor: '$card',
   $narrow: { gap: '$sm' },
 } as const;
 
 /** Room for a long word of the title. With less, the trailing part drops under it. */
 const TITLE_ROOM = { regular: scalable(88), bold: scalable(112) };
 
-export function ListRow({ href, onPress, control, ...content }: ListRowProps) {
-  const layout = { ...LAYOUT, paddingRight: control ? '$xs' : '$lg' } as const;
+export function ListRow({ href, onPress, ...content }: ListRowProps) {
+  if (!href && !onPress) {
+    return (
+      <View {...LAYOUT}>
+        <RowContent {...content} />
+      </View>
+    );
+  }
   return (
-    <XStack
-      alignItems="center"
-      backgroundColor="$card"
-      borderRadius="$panel"
-      paddingRight={control ? '$sm' : 0}
+    <Tappable
+      {...LAYOUT}
+      href={href}
+      onPress={onPress}
+      outlineOffset={-2}
+      pressStyle={{ backgroundColor: '$pressed' }}
     >
-      {href || onPress ? (
-        <Tappable
-          {...layout}
-          href={href}
-          onPress={onPress}
-          borderRadius="$panel"
-          outlineOffset={-2}
-          pressStyle={{ backgroundColor: '$pressed' }}
-        >
-          <RowContent chevron={!control} {...content} />
-        </Tappable>
-      ) : (
-        <View {...layout}>
-          <RowContent {...content} />
-        </View>
-      )}
-      {control}
-    </XStack>
+      <RowContent chevron {...content} />
+    </Tappable>
   );
 }
 

@@ -39,7 +39,7 @@ export function AccountGate({ session, children }: PropsWithChildren<{ session: 
   return (
     <Screen bare title="Not connected">
       <ErrorState
-        offline={stuck.isPaused || stuck.error?.offline}
+        offline={stuck.isPaused}
         message={stuck.error?.message}
         onRetry={() => void Promise.all([marketQuery.refetch(), meQuery.refetch()])}
       />

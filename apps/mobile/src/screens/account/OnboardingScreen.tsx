@@ -7,6 +7,7 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { useFormField } from '@/components/form/useFormField';
 import { RadioCards } from '@/components/input/RadioCards';
 import { Screen } from '@/components/layout/Screen';
+import { useHardwareBack } from '@/components/layout/useHardwareBack';
 import { TextLink } from '@/components/text/TextLink';
 import { useMarket } from '@/services/market';
 import { useCreateProfile, useMe } from '@/services/me';
@@ -103,12 +104,15 @@ export function OnboardingScreen() {
     setPosition(next);
   }
 
+  const stepBack = position > 0 ? () => goTo(position - 1) : undefined;
+  useHardwareBack(stepBack);
+
   return (
     <FormikProvider value={form}>
       <Screen
         title="Your profile"
         subtitle={me.email}
-        back={position > 0 ? () => goTo(position - 1) : undefined}
+        back={stepBack}
         right={
           <Button small variant="quiet" onPress={signOut}>
             Sign out
