@@ -93,3 +93,26 @@ test("a bidder's thread pages back, then closes and keeps what it refused", asyn
   await cab.getByRole('button', { name: 'Remove' }).click();
   await expect(cab.getByText('Is there a forklift?')).toBeHidden();
 });
+
+test("two offline tabs keep each other's waiting messages", async ({ market, openAs }) => {
+  const { client, trucker, order } = await market.orderAt('confirmed');
+  const chat = `/chat/${order.id}/${trucker.id}`;
+  const first = await openAs(client, chat);
+  const browser = first.context();
+  const second = await browser.newPage();
+  await second.goto(chat);
+  for (const tab of [first, second]) await expect(tab.getByText('No messages yet')).toBeVisible();
+
+  await browser.setOffline(true);
+  await write(first, 'From the first tab');
+  await expect(second.getByTestId('message')).toHaveCount(1);
+  await write(second, 'From the second tab');
+  await expect(first.getByTestId('message')).toHaveCount(2);
+  await Promise.all([first.close(), second.close()]);
+
+  await browser.setOffline(false);
+  await (await browser.newPage()).goto('/orders');
+  await expect
+    .poll(() => bodiesOf(trucker, messagesPath(order, trucker)))
+    .toEqual(['From the first tab', 'From the second tab']);
+});

@@ -32,6 +32,6 @@ export function useMarkThreadRead(thread: ThreadKey) {
   const client = useQueryClient();
   return useMutation({
     mutationFn: () => api.post<Thread>(`${threadPath(thread)}/read`, {}),
-    onSuccess: () => reread(client, keys.threads(thread.order_id)),
+    onSuccess: () => reread(client, keys.threads(thread.order_id), keys.notifications),
   });
 }

@@ -1,6 +1,6 @@
 import type { Message } from '@brickbid/domain/contract';
 import { v4 as uuid } from 'uuid';
-import { createSessionStore } from './session-store';
+import { createSharedSessionStore } from './session-store';
 
 export type ThreadKey = Pick<Message, 'order_id' | 'trucker_id'>;
 
@@ -10,9 +10,9 @@ export interface UnsentMessage extends ThreadKey, Pick<Message, 'id' | 'body'> {
 }
 
 /** Oldest first. A message keeps its id, so sending it again adds nothing. */
-export const useOutbox = createSessionStore('chat-outbox', { messages: [] as UnsentMessage[] });
+export const useOutbox = createSharedSessionStore('chat-outbox', { messages: [] as UnsentMessage[] });
 
-const useDrafts = createSessionStore<Record<string, string>>('chat-drafts', {});
+const useDrafts = createSharedSessionStore<Record<string, string>>('chat-drafts', {});
 
 const nameOf = (thread: ThreadKey) => `${thread.order_id}/${thread.trucker_id}`;
 

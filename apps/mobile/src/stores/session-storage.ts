@@ -7,6 +7,8 @@ export interface SessionStorage {
   getItem(name: string): string | null;
   setItem(name: string, value: string): Promise<void>;
   removeItem(name: string): Promise<void>;
+  /** Takes in what another tab has stored. */
+  reload(name: string): Promise<void>;
 }
 
 const keysUnder = async (prefix: string) =>
@@ -31,6 +33,9 @@ export async function openSessionStorage(accountId: string, ended: AbortSignal):
       if (ended.aborted) return;
       items.set(prefix + name, value);
       await AsyncStorage.setItem(prefix + name, value);
+    },
+    async reload(name) {
+      items.set(prefix + name, await AsyncStorage.getItem(prefix + name));
     },
     async removeItem(name) {
       items.delete(prefix + name);

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { onOtherTabWrite } from '@/device/other-tabs';
 import { currentSession, onAccountChange } from './session';
 
 const storage = {
@@ -18,5 +19,14 @@ export function createSessionStore<State extends object>(name: string, initial: 
     }),
   );
   onAccountChange(() => void store.persist.rehydrate());
+  return store;
+}
+
+/** For what must not be lost: every tab follows the others' changes, so that none overwrites them. */
+export function createSharedSessionStore<State extends object>(name: string, initial: State) {
+  const store = createSessionStore(name, initial);
+  onOtherTabWrite((key) => {
+    if (key.endsWith(`/${name}`)) void currentSession()?.storage.reload(name).then(store.persist.rehydrate);
+  });
   return store;
 }
