@@ -12,10 +12,11 @@ import type {
   User,
 } from '@brickbid/domain/contract';
 import type { OrderStatus } from '@brickbid/domain/lifecycle';
+import { SECOND } from '@brickbid/domain/time';
 import type { Approval } from '@brickbid/domain/vocabulary';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { v4 as uuid } from 'uuid';
-import { createSessionStore } from '@/stores/session-store';
+import { createSharedSessionStore } from '@/stores/session-store';
 import { api } from './api';
 import { ApiError } from './api-error';
 import { keys } from './keys';
@@ -63,15 +64,17 @@ export const useFoundOrders = (filter: { status?: OrderStatus; q?: string }) =>
   usePagedQuery<Order>(keys.operatorOrders(filter), '/operator/orders', filter, {
     persist: false,
     keepPrevious: Boolean(filter.q),
+    // The socket tells only an order's parties that it has moved on.
+    refetchInterval: 30 * SECOND,
   });
 
 export const useForceCancel = (orderId: string) =>
-  useOrderMutation(orderId, (cancellation: { reason: string }) =>
+  useOrderMutation(orderId, (cancellation: { reason: string; expected_refund_minor: number }) =>
     api.post<ActionableOrder>(`/operator/orders/${orderId}/cancel`, cancellation),
   );
 
 /** By order, the key of a refund that has had no answer. A retry, even after a restart, can't refund twice. */
-const refundKeys = createSessionStore<Partial<Record<string, string>>>('refund-keys', {});
+const refundKeys = createSharedSessionStore<Partial<Record<string, string>>>('refund-keys', {});
 
 async function sendRefund(orderId: string, refund: NewRefund): Promise<Payment> {
   const key = refundKeys.getState()[orderId] ?? uuid();

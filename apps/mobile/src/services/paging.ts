@@ -8,6 +8,7 @@ interface PagingOptions {
   persist?: boolean;
   /** Shows the last rows while those for new filters load. */
   keepPrevious?: boolean;
+  refetchInterval?: number;
 }
 
 /** A list read page by page. */
@@ -15,14 +16,14 @@ export function usePagedQuery<Item>(
   queryKey: QueryKey,
   path: string,
   params?: object,
-  { enabled, persist, keepPrevious }: PagingOptions = {},
+  { persist, keepPrevious, ...options }: PagingOptions = {},
 ) {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => api.get<Page<Item>>(path, { ...params, cursor: pageParam }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
-    enabled,
+    ...options,
     meta: { persist },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

@@ -49,7 +49,7 @@ function ForceCancelDialog({ order, ...dialog }: InterventionProps) {
       cancelLabel="Keep order"
       schema={reasonSchema}
       initialValues={{ reason: '' }}
-      onSubmit={cancel}
+      onSubmit={({ reason }) => cancel({ reason, expected_refund_minor: order.cancel_refund_minor })}
     >
       <FactRow total label="Refund" value={formatMoney(order.cancel_refund_minor, market)} />
       <ReasonField />

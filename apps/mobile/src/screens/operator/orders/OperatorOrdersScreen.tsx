@@ -5,6 +5,7 @@ import { Button } from '@/components/button/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/input/SearchField';
 import { UnderlineTabs } from '@/components/input/UnderlineTabs';
+import { useSettled } from '@/components/input/useSettled';
 import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/list/PagedList';
 import { OrderRow } from '@/components/order/OrderRow';
@@ -31,7 +32,7 @@ export function OperatorOrdersScreen() {
   const { roomy } = useMedia();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<OrderStatus>();
-  const q = search.trim() || undefined;
+  const q = useSettled(search.trim()) || undefined;
   const orders = useFoundOrders({ status, q });
   const Row = roomy ? OrderTableRow : OrderRow;
 
