@@ -7,6 +7,8 @@ export const fontFamily = 'InterMedium';
 /** Phones apply the user's text size themselves. */
 export const scalable = (points: number) => points;
 
+export const largePriceSize = '$heading' as const;
+
 export function useFontsSettled() {
   const [loaded, error] = useFonts({ InterMedium, InterBold });
   return loaded || error !== null;

@@ -3,6 +3,8 @@ import latinBold from '@fontsource/inter/files/inter-latin-700-normal.woff2';
 import extendedMedium from '@fontsource/inter/files/inter-latin-ext-500-normal.woff2';
 import extendedBold from '@fontsource/inter/files/inter-latin-ext-700-normal.woff2';
 
+import { fontSize } from './tokens';
+
 const LATIN = 'U+0-FF, U+131, U+152-153, U+2000-206F, U+20AC, U+2122, U+2212';
 const LATIN_EXTENDED = 'U+100-2BA, U+1E00-1E9F, U+20A0-20C4';
 const BROWSER_DEFAULT_PX = 16;
@@ -21,5 +23,8 @@ export const fontFamily = 'Inter, system-ui, sans-serif';
 
 /** In rem, so that text follows the browser's text size. */
 export const scalable = (points: number) => `${points / BROWSER_DEFAULT_PX}rem`;
+
+/** Stops growing with the text size where a large amount would no longer fit on a phone's line. */
+export const largePriceSize = `min(${scalable(fontSize.heading)}, 9vw)`;
 
 export const useFontsSettled = () => true;

@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '../button/Button';
+import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { SkeletonRows } from './Skeleton';
 
+const NOT_FOUND = 404;
+
 export interface Failure {
   message: string;
+  status?: number;
 }
 
 interface QueryViewProps<Data> {
@@ -19,5 +24,14 @@ export function QueryView<Data>({ query, loading = <SkeletonRows />, children }:
 
   const { error, isPaused, refetch } = query;
   if (!error && !isPaused) return loading;
+  if (error?.status === NOT_FOUND) {
+    return (
+      <EmptyState icon="search" tone="neutral" title="Not found" message={error.message}>
+        <Button href="/" replace>
+          Go to the start
+        </Button>
+      </EmptyState>
+    );
+  }
   return <ErrorState offline={isPaused} message={error?.message} onRetry={() => refetch()} />;
 }

@@ -1,5 +1,8 @@
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
+import { useWindowDimensions } from 'react-native';
+
+import { scalable } from '@/styles/fonts';
 
 import { Icon } from '../icon/Icon';
 import { Figure } from '../media/Figure';
@@ -11,16 +14,25 @@ interface StepIndicatorProps {
   current: number;
 }
 
+/** Room for a step's name. With less, as with large text, the steps take a second row. */
+const NAME_ROOM = 60;
+
 export function StepIndicator({ steps, current }: StepIndicatorProps) {
+  const { fontScale } = useWindowDimensions();
   const lineInto = (step: number) => {
     if (step === 0 || step === steps.length) return 'transparent';
     return step <= current ? '$brand' : '$outline';
   };
 
   return (
-    <Figure flexDirection="row" label={`Step ${current + 1} of ${steps.length}: ${steps[current]}`}>
+    <Figure
+      flexDirection="row"
+      flexWrap="wrap"
+      rowGap="$sm"
+      label={`Step ${current + 1} of ${steps.length}: ${steps[current]}`}
+    >
       {steps.map((name, step) => (
-        <YStack key={name} flex={1} gap="$xs">
+        <YStack key={name} flexGrow={1} flexBasis={scalable(NAME_ROOM * fontScale)} gap="$xs">
           <XStack alignItems="center">
             <View flex={1} height={2} backgroundColor={lineInto(step)} />
             <View

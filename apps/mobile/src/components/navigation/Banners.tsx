@@ -19,7 +19,13 @@ import { iconOf, linkOf } from './notification-links';
 
 const SHOWN_FOR = 5 * SECOND;
 /** Over the screen that these are about, a banner would only cover the same news. */
-const SAID_BY_ITS_SCREEN: NotificationKind[] = ['message_new', 'order_bid_accepted', 'payment_succeeded'];
+const SAID_BY_ITS_SCREEN: NotificationKind[] = [
+  'message_new',
+  'bid_new',
+  'order_bid_accepted',
+  'payment_succeeded',
+  'payment_failed',
+];
 
 /** Shows the newest notification for a moment, under the header and away from the buttons at the foot. */
 export function Banners() {
@@ -30,12 +36,21 @@ export function Banners() {
   const [shown, setShown] = useState<Notification>();
   useAnnouncement(shown?.body);
 
+  // Someone who has gone to a banner's screen by another way has no more use for it.
+  const [lastPathname, setLastPathname] = useState(pathname);
+  if (pathname !== lastPathname) {
+    setLastPathname(pathname);
+    if (shown && linkOf(shown, me.role) === pathname) setShown(undefined);
+  }
+
   const receive = useEffectEvent((notification: Notification) => {
     const topic = TOPIC_OF_KIND[notification.kind];
     const isOnScreen =
       SAID_BY_ITS_SCREEN.includes(notification.kind) && pathname.startsWith(linkOf(notification, me.role));
-    if (isOnScreen) markRead.mutate({ ids: [notification.id] });
-    else if (!me.muted_topics.includes(topic)) setShown(notification);
+    if (isOnScreen) {
+      markRead.mutate({ ids: [notification.id] });
+      if (shown?.order_id === notification.order_id) setShown(undefined);
+    } else if (!me.muted_topics.includes(topic)) setShown(notification);
   });
   useEffect(() => pushGateway.onMessage((notification) => receive(notification)), []);
 

@@ -1,5 +1,7 @@
 import { styled, Text } from '@tamagui/core';
 
+import { largePriceSize } from '@/styles/fonts';
+
 export const Body = styled(Text, {
   fontFamily: '$body',
   fontSize: '$body',
@@ -36,5 +38,5 @@ export const Heading = styled(Title, {
 export const Price = styled(Body, {
   fontWeight: '700',
   textAlign: 'right',
-  variants: { large: { true: { fontSize: '$heading', lineHeight: '$heading' } } } as const,
+  variants: { large: { true: { fontSize: largePriceSize, lineHeight: '$heading' } } } as const,
 });

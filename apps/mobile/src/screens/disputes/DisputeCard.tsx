@@ -14,8 +14,7 @@ import { Report } from './Report';
 export function DisputeCard({ order }: { order: OrderDetail }) {
   const [reporting, setReporting] = useState(false);
   const { mutateAsync: report } = useReportProblem(order.id);
-  const waiting = order.disputes.some((dispute) => dispute.status === 'open');
-  const mayReport = order.actions.includes('report') && !waiting;
+  const mayReport = order.actions.includes('report');
   if (!mayReport && order.disputes.length === 0) return null;
 
   return (

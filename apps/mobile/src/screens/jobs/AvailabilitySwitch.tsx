@@ -16,7 +16,7 @@ export function AvailabilitySwitch() {
           label="Available for jobs"
           description={
             available
-              ? 'You see new jobs and can bid on them.'
+              ? 'Keep it on to be offered new jobs.'
               : "You get no new jobs, and your open bids can't be accepted. Accepted jobs go on."
           }
           checked={available}

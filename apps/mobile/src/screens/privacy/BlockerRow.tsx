@@ -47,11 +47,12 @@ function describe({ kind, reference, status }: Blocker, reader: Role) {
   }
 }
 
-function linkTo({ order_id, status }: Blocker, reader: Role): string | undefined {
+function linkTo({ kind, order_id }: Blocker, reader: Role): string | undefined {
   if (!order_id) return undefined;
   if (reader === 'operator') return `/operator/orders/${order_id}`;
   if (reader === 'client') return `/orders/${order_id}`;
-  return status === 'awaiting_bids' ? `/jobs/${order_id}` : `/deliveries/${order_id}`;
+  // A job that a trucker reported may since have gone to someone else, and then only its bid is theirs to see.
+  return `/${kind === 'active_order' ? 'deliveries' : 'jobs'}/${order_id}`;
 }
 
 export const blockerKey = ({ kind, order_id }: Blocker) => `${kind} ${order_id}`;
