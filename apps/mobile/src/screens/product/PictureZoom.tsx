@@ -62,6 +62,7 @@ export function PictureZoom({ name, url, onClose }: PictureZoomProps) {
       }
     >
       <View
+        testID="zoom-frame"
         style={[FRAME, OWN_GESTURES, { height }]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
