@@ -8,7 +8,7 @@ const button = (within: Page | Locator, name: string | RegExp) => within.getByRo
 
 test.use({ command: 'demo', deviceScaleFactor: 2 });
 
-// The screens named readme-* are the README's pictures.
+// scripts/screenshots.mjs makes the README's pictures from the screens named readme-*.
 test('in the demo, one person goes from a garden wall to a truck on the road', async ({ page }) => {
   test.slow();
   await page.goto('/');
