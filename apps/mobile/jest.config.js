@@ -26,6 +26,4 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 180_000,
   maxWorkers: 2,
-  // The query cache's clean-up timers run for minutes after the last test.
-  forceExit: true,
 };

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { currentAddress, openApp } from './support/app';
 import { fakeSocket } from './support/fake-socket';
 import { addProduct, placeBid, placeOrder } from './support/orders';
@@ -42,6 +43,11 @@ describe('getting in', () => {
     await press('Continue');
     await fill({ 'Vehicle type': 'Flatbed', Capacity: '12 000', Plate: 'AB12 CDE' });
     await screen.findByText('Read as 12,000');
+    if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    else await press('Back');
+    await screen.findByDisplayValue('Tess Sample');
+    await press('Continue');
+    await screen.findByDisplayValue('AB12 CDE');
     await press('Continue');
     await fill({ Radius: '151' });
     await press('Finish');
@@ -150,7 +156,7 @@ describe('notifications', () => {
   });
 
   test('an event shows a banner unless its topic is muted', async () => {
-    const event = (kind, body) => ({ type: 'notification', data: { id: body, kind, body, order_id: null } });
+    const event = (kind, body) => ({ type: 'notification', data: { id: body, kind, body, order_id: 'any' } });
     const client = await server.newClient();
     const socket = fakeSocket();
     await openApp('/profile/notifications', client);

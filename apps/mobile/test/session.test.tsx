@@ -40,9 +40,7 @@ const badGateway = () =>
   Promise.reject(new AxiosError('Bad Gateway', '', undefined, undefined, { status: 502, data: '<html>' }));
 
 /** The same person with an access token that looks good on the phone, but that the server refuses. */
-const withRefusedToken = (person) => ({
-  tokens: { ...person.tokens, access_token: `${person.tokens.access_token}x` },
-});
+const withRefusedToken = (person) => ({ ...person, token: `${person.token}x` });
 
 function moveClock(ms) {
   const realNow = Date.now;
@@ -87,7 +85,7 @@ describe('refreshing', () => {
     await openApp('/profile', client);
     await waitFor(async () => expect(await storedOnPhone()).toContain('Revoked Person'));
 
-    await server.anyone.post('/auth/sign-out', { refresh_token: client.tokens.refresh_token });
+    await server.anyone.post('/auth/sign-out', { refresh_token: client.refreshToken });
     await screen.findByText('Welcome to BrickBid');
     expect(await storedOnPhone()).not.toMatch(/Revoked Person|refresh_token/);
   });
@@ -126,7 +124,7 @@ describe('a shared phone', () => {
     expect(useQueue.getState().unsent).toEqual([]);
     expect(await storedOnPhone()).not.toMatch(new RegExp(`First Person|${first.id}`));
     expect(firstSocket.closed).toBe(true);
-    expect(JSON.stringify(requests.map(({ headers }) => headers))).not.toContain(first.tokens.access_token);
+    expect(JSON.stringify(requests.map(({ headers }) => headers))).not.toContain(first.token);
   });
 
   test('signing out with no signal holds, and reaches the server later', async () => {
@@ -140,7 +138,7 @@ describe('a shared phone', () => {
     setOnline(true);
     await finishSignOut();
     await expect(client.get('/me')).rejects.toThrow('401');
-    expect(await storedOnPhone()).not.toContain(client.tokens.refresh_token);
+    expect(await storedOnPhone()).not.toContain(client.refreshToken);
   });
 });
 
@@ -181,7 +179,7 @@ test('the socket signs in by its first frame, reconnects and catches up', async 
   await openApp('/profile', client);
   await screen.findByText('Old Name');
   const connection = await socket.live();
-  expect(connection.sent).toEqual([{ type: 'auth', access_token: client.tokens.access_token }]);
+  expect(connection.sent).toEqual([{ type: 'auth', access_token: client.token }]);
   expect(connection.url).toMatch(/^ws:.*\/api\/v1\/socket$/);
 
   await client.patch('/me', { name: 'New Name' });

@@ -21,7 +21,7 @@ describe('screens', () => {
     await server.operator.post(`/operator/truckers/${trucker.id}/approval`, { approval: 'approved' });
     await screen.findByText('No open jobs near you');
 
-    await trucker.post('/me/deletion', { password: 'correct horse battery' });
+    await trucker.post('/me/deletion', { password: trucker.password });
     screen.unmount();
     await openApp('/jobs');
     expect(await screen.findByText('Deletion requested')).toBeOnTheScreen();

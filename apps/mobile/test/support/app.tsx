@@ -9,7 +9,7 @@ const routes = getMockContext(path.resolve(__dirname, '../../app'));
 
 export async function signInAs(person) {
   await restoreSession();
-  await adoptTokens(person.tokens);
+  await adoptTokens({ access_token: person.token, refresh_token: person.refreshToken || undefined });
 }
 
 /** Opens the whole app at an address, signed in if a person is given. Timers stay real, for the real server. */

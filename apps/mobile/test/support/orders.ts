@@ -1,16 +1,10 @@
 import { addDays } from '@brickbid/domain/time';
 
-export const addProduct = (server, changes = {}) =>
-  server.operator.post('/operator/products', {
+export const addProduct = ({ market }, changes = {}) =>
+  market.product({
     name: 'Red facing brick',
-    type: 'clay',
-    length_mm: 215,
-    width_mm: 102,
-    height_mm: 65,
     strength_mpa: 30,
-    weight_kg: 2.2,
     unit_price_minor: 50,
-    min_order: 500,
     stock: 100_000,
     ...changes,
   });
@@ -18,17 +12,11 @@ export const addProduct = (server, changes = {}) =>
 let ordersPlaced = 0;
 
 /** Each order gets a day of its own, so that a trucker's slots never clash. */
-export async function placeOrder(server, client, product, changes = {}) {
-  const { now } = await server.anyone.get('/market');
-  return client.post('/orders', {
-    product_id: product.id,
-    quantity: 1000,
-    unit_price_minor: product.unit_price_minor,
-    site_address: '12 Kiln Lane',
-    site_lat: 51.55,
-    site_lng: -0.1,
+export async function placeOrder({ market }, client, product, changes = {}) {
+  return market.order(client, product, {
+    ...{ site_address: '12 Kiln Lane', site_lat: 51.55, site_lng: -0.1 },
     site_contact: 'Site office, 07700 900003',
-    wanted_date: addDays(now.slice(0, 10), 3 + ordersPlaced++),
+    wanted_date: addDays((await market.now()).slice(0, 10), 3 + ordersPlaced++),
     ...changes,
   });
 }

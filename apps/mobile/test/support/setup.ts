@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
+import { runInThisContext } from 'node:vm';
 import { WebSocket } from 'ws';
 import { resetPhone } from './phone';
 
@@ -27,6 +29,17 @@ jest.mock('@/device/upload-part', () => ({
 }));
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The preset's fetch is a stub, and the builders call the real server.
+globalThis.fetch = runInThisContext('fetch');
+
+// The query cache's clean-up timers would keep Jest running after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 // Replies from a real server arrive when they will, and not inside act().
 const reportError = console.error;
