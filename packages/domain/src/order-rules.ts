@@ -9,8 +9,8 @@ import {
 import { loadingChargeFor } from './pricing';
 import { after, type Instant } from './time';
 
-/** What the rules need to know of an order. */
-export interface OrderState {
+/** What the money rules need to know of an order. The API's `Order` has it all. */
+export interface OrderMoney {
   status: OrderStatus;
   subtotal_minor: number;
   delivery_fee_minor: number | null;
@@ -18,6 +18,9 @@ export interface OrderState {
   refunded_minor: number;
   /** Stays true when a trucker cancels: only the new fee is then due. */
   bricks_paid: boolean;
+}
+
+export interface OrderState extends OrderMoney {
   bid_deadline: Instant;
   pay_by: Instant | null;
   arrived_at: Instant | null;
@@ -30,15 +33,15 @@ export interface OrderState {
 /** Its client has been erased. Nothing may be written on it again, since any words could name them. */
 export const isErased = (order: OrderState): boolean => order.site_address === null;
 
-export const balanceOf = (order: OrderState): number => order.charged_minor - order.refunded_minor;
+export const balanceOf = (order: OrderMoney): number => order.charged_minor - order.refunded_minor;
 
-export function dueOn(order: OrderState): number {
+export function dueOn(order: OrderMoney): number {
   if (order.status !== 'bid_accepted') return 0;
   return (order.delivery_fee_minor ?? 0) + (order.bricks_paid ? 0 : order.subtotal_minor);
 }
 
 /** How a move divides what has been paid: back to the client, and kept for the trucker. */
-export function settlementFor(name: MoveName, order: OrderState): { refund: number; kept: number } {
+export function settlementFor(name: MoveName, order: OrderMoney): { refund: number; kept: number } {
   const balance = balanceOf(order);
   const fee = order.delivery_fee_minor ?? 0;
   switch (MOVES[name].refund) {

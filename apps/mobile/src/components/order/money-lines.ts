@@ -4,7 +4,6 @@ import { isClosed } from '@brickbid/domain/lifecycle';
 import { formatMoney } from '@brickbid/domain/money';
 import { formatNumber } from '@brickbid/domain/numbers';
 import { balanceOf } from '@brickbid/domain/order-rules';
-import { stateOf } from './order-state';
 
 /** One line of a bill, as the screens and the printed receipt both show it. */
 export interface MoneyLine {
@@ -81,6 +80,6 @@ export function paymentLines(order: OrderDetail, market: Market): MoneyLine[] {
 
   const kept = order.status === 'cancelled' ? order.owed_to_trucker_minor : 0;
   const note = kept > 0 ? `${formatMoney(kept, market)} is kept for the trucker, who had loaded.` : undefined;
-  const value = formatMoney(balanceOf(stateOf(order)), market);
+  const value = formatMoney(balanceOf(order), market);
   return [...lines, { label: 'Paid after refunds', value, note, total: true }];
 }

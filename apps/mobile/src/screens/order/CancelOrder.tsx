@@ -4,7 +4,6 @@ import { balanceOf, settlementFor } from '@brickbid/domain/order-rules';
 import { useState } from 'react';
 import { Button } from '@/components/button/Button';
 import { MoneyLines } from '@/components/order/MoneyLines';
-import { stateOf } from '@/components/order/order-state';
 import { Dialog } from '@/components/overlay/Dialog';
 import { useMarket } from '@/services/market';
 import { useCancelOrder } from '@/services/orders';
@@ -56,9 +55,8 @@ function CancelDialog({ order, seenRefund, onReview, onClose }: CancelDialogProp
     );
   }
 
-  const state = stateOf(order);
-  const paid = balanceOf(state);
-  const { kept } = settlementFor('cancel', state);
+  const paid = balanceOf(order);
+  const { kept } = settlementFor('cancel', order);
   const keptLine = {
     label: 'Kept for the trucker',
     value: money(-kept),

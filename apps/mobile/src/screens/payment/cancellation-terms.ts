@@ -3,11 +3,10 @@ import type { OrderStatus } from '@brickbid/domain/lifecycle';
 import { formatMoney, type MoneyStyle } from '@brickbid/domain/money';
 import { settlementFor } from '@brickbid/domain/order-rules';
 import type { MoneyLine } from '@/components/order/money-lines';
-import { stateOf } from '@/components/order/order-state';
 
 /** What cancelling would give back at each stage, once the amount due has been paid. */
 export function cancellationTerms(order: OrderDetail, style: MoneyStyle): MoneyLine[] {
-  const paid = { ...stateOf(order), charged_minor: order.charged_minor + order.due_minor };
+  const paid = { ...order, charged_minor: order.charged_minor + order.due_minor };
   const cancellingAt = (status: OrderStatus) => settlementFor('cancel', { ...paid, status });
   const loaded = cancellingAt('loading');
   return [

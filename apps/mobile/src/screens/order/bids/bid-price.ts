@@ -1,6 +1,5 @@
 import type { ListedBid, OrderDetail } from '@brickbid/domain/contract';
 import { dueOn } from '@brickbid/domain/order-rules';
-import { stateOf } from '@/components/order/order-state';
 
 /** The order as it would stand with this bid accepted. */
 export function withBid(order: OrderDetail, bid: ListedBid) {
@@ -9,6 +8,6 @@ export function withBid(order: OrderDetail, bid: ListedBid) {
     ...order,
     ...accepted,
     total_minor: order.subtotal_minor + bid.fee_minor,
-    due_minor: dueOn({ ...stateOf(order), ...accepted }),
+    due_minor: dueOn({ ...order, ...accepted }),
   };
 }
