@@ -6,7 +6,7 @@ import { v4 as uuid } from 'uuid';
 import { api } from './api';
 import { onSocketEvent } from './socket';
 
-export interface PushGateway {
+interface PushGateway {
   /** Makes this device the signed-in account's. */
   register(token: string): Promise<void>;
   /** Returns the function that stops listening. */

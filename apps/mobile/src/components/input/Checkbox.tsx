@@ -4,7 +4,7 @@ import { Tappable } from '../button/Tappable';
 import { Icon } from '../icon/Icon';
 import { Body } from '../text/Text';
 
-export interface CheckboxProps {
+interface CheckboxProps {
   label: string;
   hideLabel?: boolean;
   checked: boolean;

@@ -24,7 +24,7 @@ function Standing({ job, bid }: { job: JobDetail; bid: Bid }) {
   if (bid.status === 'accepted') {
     return (
       <Notice tone="success" icon="trophy" title="You won this job">
-        Its delivery has the address, the contact and the next step.
+        Its delivery has the address, the contact and how it stands.
       </Notice>
     );
   }
