@@ -7,7 +7,7 @@ export interface Region {
   locale: string;
 }
 
-export const MAX_DAYS_AHEAD = 90;
+const MAX_DAYS_AHEAD = 90;
 const LONGEST_BIDDING = DAY;
 const SHORTEST_BIDDING = HOUR;
 const NOTICE_FOR_TRUCKERS = 12 * HOUR;

@@ -28,7 +28,7 @@ export const STATUS_LABELS: Record<OrderStatus, string> = {
 
 /** While an order is in one of these, its slot is taken in its trucker's schedule. */
 export const BOOKED_STATUSES: readonly OrderStatus[] = ['bid_accepted', 'confirmed', 'loading', 'in_transit'];
-export const CLOSED_STATUSES: readonly OrderStatus[] = ['completed', 'expired', 'cancelled'];
+const CLOSED_STATUSES: readonly OrderStatus[] = ['completed', 'expired', 'cancelled'];
 export const isClosed = (status: OrderStatus): boolean => CLOSED_STATUSES.includes(status);
 
 export const TIME_TO_PAY = 2 * HOUR;

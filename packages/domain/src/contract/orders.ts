@@ -22,7 +22,7 @@ import { Yard } from './market';
 import { Payment } from './payments';
 
 export const orderStatus = z.enum(ORDER_STATUSES);
-export const accessOptions = z.array(z.enum(ACCESS_OPTIONS));
+const accessOptions = z.array(z.enum(ACCESS_OPTIONS));
 
 export const Site = z.object({
   site_address: text(FIELDS.address),
