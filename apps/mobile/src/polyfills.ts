@@ -1,4 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
 
 // Hermes has no Web Crypto, and uuid needs this much of it.
-globalThis.crypto ??= { getRandomValues } as Crypto;
+const runtime: { crypto?: Crypto } = globalThis;
+runtime.crypto ??= { getRandomValues } as Crypto;
