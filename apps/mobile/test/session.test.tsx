@@ -1,3 +1,4 @@
+import '@/background-tasks';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError, getAdapter } from 'axios';
 import path from 'node:path';
@@ -9,11 +10,16 @@ import { keepConnected, onSocketEvent } from '@/services/socket';
 import { finishSignOut, signOut } from '@/services/tokens';
 import { currentSession } from '@/stores/session';
 import { createSessionStore } from '@/stores/session-store';
+import { addTrip } from '@/stores/trips';
 import { currentAddress, openApp, restartApp, signInAs } from './support/app';
 import { fakeSocket } from './support/fake-socket';
-import { addProduct, placeBid, placeOrder } from './support/orders';
+import { wakeTask } from './support/gps';
+import { acceptBid, addProduct, pay, placeBid, placeOrder } from './support/orders';
 import { setOnline, storedOnPhone } from './support/phone';
 import { PASSWORD, standIn } from './support/server';
+
+jest.mock('expo-location', () => jest.requireActual('./support/gps').location);
+jest.mock('expo-task-manager', () => jest.requireActual('./support/gps').taskManager);
 
 const server = standIn();
 const DAY = 86_400_000;
@@ -62,6 +68,23 @@ describe('refreshing', () => {
     await connected;
     await api.get('/me');
     expect(replies.map(({ id }) => id)).toEqual(Array(5).fill(client.id));
+    expect(refreshes(requests)).toHaveLength(1);
+  });
+
+  test('the location task shares that refresh too, and its ping arrives', async () => {
+    const [client, trucker] = [await server.newClient(), await server.newTrucker()];
+    const order = await placeOrder(server, client, await addProduct(server));
+    await acceptBid(client, await placeBid(trucker, order, 35_000));
+    await pay(client, order);
+    for (const step of ['loaded', 'depart']) await trucker.post(`/orders/${order.id}/steps`, { step });
+    await signInAs(withRefusedToken(trucker));
+    addTrip(order.id);
+    const requests = onTheWire();
+    const connected = new Promise((resolve) => onSocketEvent('ready', resolve));
+    keepConnected(currentSession());
+
+    await Promise.all([wakeTask(0, 51.2), connected, ...Array.from({ length: 5 }, () => api.get('/me'))]);
+    expect((await client.get(`/orders/${order.id}/tracking`)).latest).toMatchObject({ lat: 51.2 });
     expect(refreshes(requests)).toHaveLength(1);
   });
 
