@@ -2,11 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import type { Page } from '@playwright/test';
 import { askForDeletion } from '../apps/server/test/support/privacy';
+import { button, setOffline } from './support/controls';
 import { expect, expectSoundScreen, test } from './support/test';
 
 const DAY = 86_400_000;
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const stored = (page: Page) => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
 
 async function requestDeletion(page: Page, password: string) {
@@ -34,7 +34,7 @@ test('a client downloads their data, asks, finishes their order and is erased', 
   await test.step('the download opens by itself, with its photo, and text as text', async () => {
     const [download] = await Promise.all([
       phone.waitForEvent('download'),
-      button(phone, 'Readable page').click(),
+      button(phone, /^Readable page/).click(),
     ]);
     const file = testInfo.outputPath(download.suggestedFilename());
     await download.saveAs(file);
@@ -45,7 +45,7 @@ test('a client downloads their data, asks, finishes their order and is erased', 
     await expectSoundScreen(reader, 'export-page');
     await reader.close();
 
-    const [json] = await Promise.all([phone.waitForEvent('download'), button(phone, 'JSON file').click()]);
+    const [json] = await Promise.all([phone.waitForEvent('download'), button(phone, /^JSON file/).click()]);
     expect(JSON.parse(await readFile(await json.path(), 'utf8')).orders).toMatchObject([
       { site_address: '12 Sample Street' },
     ]);
@@ -84,7 +84,7 @@ test('a client downloads their data, asks, finishes their order and is erased', 
   const traces = /Morgan|Sample Street|Sample & Sons/;
   await expect(phone).toHaveURL('/welcome');
   await expect.poll(() => stored(phone)).not.toMatch(traces);
-  expect(await stored(phone)).not.toContain(client.id);
+  await expect.poll(() => stored(phone)).not.toContain(client.id);
   await expect(truckersPhone.getByText('Deleted user').first()).toBeVisible();
   await expect.poll(() => stored(truckersPhone)).not.toMatch(traces);
 });
@@ -100,11 +100,31 @@ test('a phone that was offline at the erasure wipes itself at its next contact',
   await expect(phone.getByText('Due by')).toBeVisible();
   await expect.poll(() => stored(phone)).toContain('ZZ99 ZZZ');
 
-  await phone.context().setOffline(true);
+  await setOffline(phone, true);
   await market.operator.post(`/operator/deletions/${trucker.id}/complete`);
-  await phone.context().setOffline(false);
+  await setOffline(phone, false);
   await expect(phone).toHaveURL('/welcome');
   await expect.poll(() => stored(phone)).not.toContain('ZZ99 ZZZ');
+});
+
+test('at its next contact a phone drops what it saved of someone erased, and keeps its active order', async ({
+  market,
+  openAs,
+}) => {
+  const trucker = await market.trucker({ name: 'Morgan Sample' });
+  const { client, product, order: past } = await market.orderAt('completed', { trucker });
+  const { order: active } = await market.orderAt('confirmed', { client, product });
+  const phone = await openAs(client, `/orders/${active.id}`);
+  await expect.poll(() => stored(phone)).toContain('Sample Trucker');
+  await phone.goto(`/orders/${past.id}`);
+  await expect.poll(() => stored(phone)).toContain('Morgan Sample');
+  await phone.goto('about:blank');
+
+  await askForDeletion(trucker);
+  await market.operator.post(`/operator/deletions/${trucker.id}/complete`);
+  await phone.goto('/profile');
+  const names = async () => new Set((await stored(phone)).match(/Morgan Sample|Sample Trucker/g));
+  await expect.poll(names).toEqual(new Set(['Sample Trucker']));
 });
 
 test('the queue is by due date, marks the overdue, and copes with a request taken back', async ({

@@ -1,6 +1,6 @@
 import type { Bid, BidOffer, Job, JobDetail, Order, OwnBid, Page } from '@brickbid/domain/contract';
 import { SECOND } from '@brickbid/domain/time';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { api } from './api';
@@ -40,7 +40,9 @@ async function activeOrders(cursor?: string): Promise<Order[]> {
 }
 
 /** Every page at once, since the server lists by age and a schedule runs by slot. */
-export const useSchedule = () => useQuery({ queryKey: keys.schedule, queryFn: () => activeOrders() });
+export const scheduleQuery = queryOptions({ queryKey: keys.schedule, queryFn: () => activeOrders() });
+
+export const useSchedule = () => useQuery(scheduleQuery);
 
 function useBidChange<Input>(jobId: string, send: (path: string, input: Input) => Promise<Bid>) {
   const client = useQueryClient();

@@ -31,6 +31,7 @@ export const keys = {
   disputes: (filters: object = {}) => ['order-lists', 'disputes', filters],
   deletions: ['order-lists', 'deletions'],
 
+  everyOrder: ['order'],
   order: (id: string) => ['order', id],
   orderDetail: (id: string) => ['order', id, 'detail'],
   bids: (id: string) => ['order', id, 'bids'],

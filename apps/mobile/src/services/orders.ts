@@ -1,14 +1,17 @@
 import type { ActionableOrder, NewOrder, Order, OrderDetail, Page, Site } from '@brickbid/domain/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from './api';
 import { keys } from './keys';
 import { usePagedQuery } from './paging';
 import { rereadOrder } from './query-client';
 
-const readOrder = (id: string) => api.get<OrderDetail>(`/orders/${encodeURIComponent(id)}`);
+export const orderQuery = (id: string) =>
+  queryOptions({
+    queryKey: keys.orderDetail(id),
+    queryFn: () => api.get<OrderDetail>(`/orders/${encodeURIComponent(id)}`),
+  });
 
-export const useOrder = (id: string) =>
-  useQuery({ queryKey: keys.orderDetail(id), queryFn: () => readOrder(id) });
+export const useOrder = (id: string) => useQuery(orderQuery(id));
 
 interface OrderFilter {
   state?: 'active' | 'past';

@@ -1,13 +1,27 @@
 import { Done, Market, MarketChanges, MarketOptions } from '@brickbid/domain/contract';
+import type { Db } from '../platform/database/engine';
 import { forAnyone, forRoles, type Routes } from '../platform/http/api';
 import { changeMarket, marketOptions } from './settings';
+
+async function lastErasureAt(db: Db) {
+  const last = await db
+    .selectFrom('users')
+    .select('deleted_at')
+    .where('deletion_requested_at', 'is not', null)
+    .where('deleted_at', 'is not', null)
+    .orderBy('deleted_at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.deleted_at ?? null;
+}
 
 export const marketRoutes: Routes = (api, platform) => {
   const { mapTiles, demo } = platform.settings;
   const describeMarket = async (): Promise<Market> => {
     await platform.engine.catchUp();
     const { market, now } = await platform.scope();
-    return { ...market, now, map_tiles: mapTiles ?? null, demo: demo ?? false };
+    const last_erasure_at = await lastErasureAt(platform.db);
+    return { ...market, now, last_erasure_at, map_tiles: mapTiles ?? null, demo: demo ?? false };
   };
 
   api.get(

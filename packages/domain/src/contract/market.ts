@@ -22,6 +22,8 @@ export const Market = z.object({
   lakh_grouping: z.boolean(),
   map_tiles: z.object({ url: z.string(), attribution: z.string() }).nullable(),
   demo: z.boolean(),
+  /** When this changes, an app drops what it has saved of other people. */
+  last_erasure_at: instant.nullable(),
   /** The server's clock, by which every countdown runs. */
   now: instant,
 });

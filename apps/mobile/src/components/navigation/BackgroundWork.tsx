@@ -1,3 +1,4 @@
+import { useErasures } from '@/services/erasures';
 import { useLiveUpdates } from '@/services/live-updates';
 import { useLocationSharing } from '@/services/location-sharing';
 import { useOutboxDelivery } from '@/services/outbox';
@@ -7,6 +8,7 @@ import type { Session } from '@/stores/session';
 /** What runs on every screen for someone with a role. */
 export function BackgroundWork({ session }: { session: Session }) {
   useLiveUpdates(session);
+  useErasures();
   useDeviceRegistration();
   useOutboxDelivery(session);
   useLocationSharing();
