@@ -48,8 +48,7 @@ test('a product shows its pictures, drawing and figures', async ({ market, openA
   expect(end.width / face.width).toBeCloseTo(102 / 215, 1);
   await expectSoundScreen(page, 'product');
 
-  await button(page, 'Enlarge picture 1').hover();
-  await page.mouse.wheel(400, 0);
+  await button(page, 'Next picture').click();
   await expect(page.getByText('2 of 2')).toBeVisible();
   await button(page, 'Next picture').click();
   await expect(page.getByText('1 of 2')).toBeVisible();
@@ -76,6 +75,12 @@ test('a product shows its pictures, drawing and figures', async ({ market, openA
     await touch('touchEnd');
     await expect.poll(() => picture.boundingBox()).toMatchObject({ x: 0, width: 780 });
   });
+
+  // Last, since Chromium finishes a swipe's glide even if an arrow is pressed during it.
+  await button(page, 'Close').click();
+  await button(page, 'Enlarge picture 1').hover();
+  await page.mouse.wheel(400, 0);
+  await expect(page.getByText('2 of 2')).toBeVisible();
 
   await page.goto(`/products/${dear.id}`);
   await field(page, 'Quantity').fill('80000');
