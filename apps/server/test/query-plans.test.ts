@@ -9,7 +9,7 @@ import { addReadyAccounts, standInRoutes } from '../src/stand-in/stand-in';
 
 /** Walking an index in the order of the answer stops at the end of the page. */
 const isFirstPage = (sql: string, steps: string[]) =>
-  / limit \?$/.test(sql) && !/ where /.test(sql) && !steps.some((step) => step.includes('TEMP B-TREE'));
+  / limit [^)]+$/.test(sql) && !/ where /.test(sql) && !steps.some((step) => step.includes('TEMP B-TREE'));
 
 async function useEverything(market: Market) {
   const { operator } = market;

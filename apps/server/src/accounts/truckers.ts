@@ -1,9 +1,10 @@
 import { averageRating } from '@brickbid/domain/bids';
 import type { PublicTrucker, TruckerProfile } from '@brickbid/domain/contract';
 import { FIELDS } from '@brickbid/domain/fields';
-import { boundsAround, serves, type Point } from '@brickbid/domain/geo';
+import { serves, type Bounds, type Point } from '@brickbid/domain/geo';
 import type { Db } from '../platform/database/engine';
-import { inside } from '../platform/database/queries';
+import { prepared, type Slots } from '../platform/database/prepared';
+import { boxAround, inside, locked } from '../platform/database/queries';
 import type { TruckerRow, UserRow } from '../platform/database/tables';
 import type { Tx } from '../platform/platform';
 import { found } from '../platform/refusal';
@@ -31,12 +32,13 @@ export async function readTrucker(db: Db, id: string): Promise<Trucker> {
   return found(await selectTruckers(db).where('user_id', '=', id).executeTakeFirst(), 'trucker');
 }
 
+const lockedTrucker = prepared((db, { id }: Slots<{ id: string }>) =>
+  locked(selectTruckers(db).where('user_id', '=', id)),
+);
+
 /** Whatever books, approves or hides a trucker holds this lock, so that none of them acts on a stale view. */
 export async function lockTrucker(tx: Tx, id: string): Promise<Trucker> {
-  return found(
-    await tx.locked(selectTruckers(tx.db).where('user_id', '=', id)).executeTakeFirst(),
-    'trucker',
-  );
+  return found(await lockedTrucker(tx.db, { id }).executeTakeFirst(), 'trucker');
 }
 
 export function toTruckerProfile(trucker: TruckerRow): TruckerProfile {
@@ -59,13 +61,13 @@ export function toPublicTrucker(trucker: Trucker): PublicTrucker {
   };
 }
 
-const workingNear = (db: Db, site: Point, km: number) =>
+const selectWorking = (db: Db, box: Slots<Bounds>) =>
   db
     .selectFrom('truckers')
     .select(['user_id', 'base_lat', 'base_lng', 'radius_km'])
     .where('approval', '=', 'approved')
     .where('available', '=', true)
-    .where(inside(boundsAround(site, km), 'base_lat', 'base_lng'))
+    .where(inside(box, 'base_lat', 'base_lng'))
     .where('user_id', 'not in', (eb) =>
       eb
         .selectFrom('users')
@@ -74,14 +76,17 @@ const workingNear = (db: Db, site: Point, km: number) =>
         .where('deletion_requested_at', 'is not', null),
     );
 
+const allWorkingIn = prepared(selectWorking);
+const someWorkingIn = prepared((db, box: Slots<Bounds>) => selectWorking(db, box).limit(20));
+
 /** The approved, available truckers whose area holds the site. */
 export async function truckersServing(db: Db, site: Point): Promise<string[]> {
-  const candidates = await workingNear(db, site, FIELDS.radius_km.max).execute();
+  const candidates = await allWorkingIn(db, boxAround(site, FIELDS.radius_km.max)).execute();
   return candidates.filter((trucker) => serves(trucker, site)).map((trucker) => trucker.user_id);
 }
 
 export async function anyTruckerServes(db: Db, site: Point): Promise<boolean> {
   // Where truckers are many, one of the first few close by settles it.
-  const closeBy = await workingNear(db, site, 30).limit(20).execute();
+  const closeBy = await someWorkingIn(db, boxAround(site, 30)).execute();
   return closeBy.some((trucker) => serves(trucker, site)) || (await truckersServing(db, site)).length > 0;
 }

@@ -1,5 +1,7 @@
 import type { User } from '@brickbid/domain/contract';
 import type { Db } from '../platform/database/engine';
+import { prepared, type Slots } from '../platform/database/prepared';
+import { locked } from '../platform/database/queries';
 import type { UserRow } from '../platform/database/tables';
 import { newId } from '../platform/ids';
 import type { Scope, Tx } from '../platform/platform';
@@ -25,9 +27,13 @@ export function userWithEmail(db: Db, email: string): Promise<UserRow | undefine
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
+const lockedUser = prepared((db, { id }: Slots<{ id: string }>) =>
+  locked(db.selectFrom('users').selectAll().where('id', '=', id)),
+);
+
 /** Erasure takes the same lock, so nothing of a person's is written after it. */
 export async function lockUser(tx: Tx, id: string): Promise<UserRow> {
-  const user = await tx.locked(tx.db.selectFrom('users').selectAll().where('id', '=', id)).executeTakeFirst();
+  const user = await lockedUser(tx.db, { id }).executeTakeFirst();
   if (!user || user.deleted_at) throw notSignedIn();
   return user;
 }

@@ -9,17 +9,19 @@ import type { z } from 'zod';
 import { fixCurrency } from '../market/settings';
 import { claimAsPicture } from '../photos/photos';
 import type { Db } from '../platform/database/engine';
+import { prepared, type Slots } from '../platform/database/prepared';
 import { badCursor, toPage } from '../platform/database/queries';
 import type { ProductRow } from '../platform/database/tables';
 import { newId } from '../platform/ids';
 import type { Tx } from '../platform/platform';
 import { badField, found } from '../platform/refusal';
 
+const productWith = prepared((db, { id }: Slots<{ id: string }>) =>
+  db.selectFrom('products').selectAll().where('id', '=', id),
+);
+
 export async function readProduct(db: Db, id: string): Promise<ProductRow> {
-  return found(
-    await db.selectFrom('products').selectAll().where('id', '=', id).executeTakeFirst(),
-    'product',
-  );
+  return found(await productWith(db, { id }).executeTakeFirst(), 'product');
 }
 
 /** Cheapest first. */

@@ -1,4 +1,5 @@
 import { stockMessage } from '@brickbid/domain/pricing';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { Scope, Tx } from '../platform/platform';
 import { conflict, type Refusal } from '../platform/refusal';
 import { readProduct } from './products';
@@ -7,13 +8,17 @@ export const shortOfStock = ({ market }: Scope, stock: number): Refusal =>
   conflict({ reason: 'insufficient_stock', message: stockMessage(stock, market) }, { stock });
 
 /** Checks and changes in one statement, so that two takers can't both get the last bricks. */
-export async function changeStock(tx: Tx, productId: string, delta: number): Promise<void> {
-  const changed = await tx.db
+const changingStock = prepared((db, { id, delta }: Slots<{ id: string; delta: number }>) =>
+  db
     .updateTable('products')
     .set((eb) => ({ stock: eb('stock', '+', delta) }))
-    .where('id', '=', productId)
-    .where('stock', '>=', -delta)
-    .executeTakeFirst();
-  if (changed.numUpdatedRows === 0n) throw shortOfStock(tx, (await readProduct(tx.db, productId)).stock);
+    .where('id', '=', id)
+    .where((eb) => eb(eb('stock', '+', delta), '>=', 0))
+    .returning('stock'),
+);
+
+export async function changeStock(tx: Tx, productId: string, delta: number): Promise<void> {
+  const changed = await changingStock(tx.db, { id: productId, delta }).executeTakeFirst();
+  if (!changed) throw shortOfStock(tx, (await readProduct(tx.db, productId)).stock);
   tx.signal({ type: 'catalogue_changed' });
 }

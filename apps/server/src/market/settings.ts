@@ -1,4 +1,5 @@
 import type { MarketChanges, MarketOptions } from '@brickbid/domain/contract';
+import { locked } from '../platform/database/queries';
 import type { MarketRow } from '../platform/database/tables';
 import type { Tx } from '../platform/platform';
 import { badField, conflict } from '../platform/refusal';
@@ -42,7 +43,7 @@ const knownLocale = (typed: string) =>
   });
 
 function lockMarket(tx: Tx): Promise<MarketRow> {
-  return tx.locked(tx.db.selectFrom('market').selectAll()).executeTakeFirstOrThrow();
+  return locked(tx.db.selectFrom('market').selectAll()).executeTakeFirstOrThrow();
 }
 
 async function saveMarket(tx: Tx, changes: Partial<MarketRow>): Promise<void> {

@@ -1,6 +1,6 @@
 import type { NotificationKind } from '@brickbid/domain/notifications';
 import type { Db } from '../platform/database/engine';
-import { inBatches } from '../platform/database/queries';
+import { inserter } from '../platform/database/inserts';
 import type { NotificationFacts, NotificationRow } from '../platform/database/tables';
 import { newId } from '../platform/ids';
 import type { Tx } from '../platform/platform';
@@ -12,7 +12,7 @@ export interface Notice {
   facts?: NotificationFacts;
 }
 
-const ROWS_PER_INSERT = 200;
+const insertNotifications = inserter('notifications');
 
 /** Stores each notice, and pushes it once the transaction commits. */
 export function notify(tx: Tx, notices: Notice[]): void {
@@ -25,9 +25,7 @@ export function notify(tx: Tx, notices: Notice[]): void {
     read: false,
     at: tx.now,
   }));
-  for (const batch of inBatches(rows, ROWS_PER_INSERT)) {
-    tx.write(tx.db.insertInto('notifications').values(batch));
-  }
+  insertNotifications(tx, rows);
   for (const notification of rows)
     tx.signal({ type: 'notification', to: notification.user_id, notification });
 }

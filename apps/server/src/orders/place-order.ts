@@ -10,14 +10,15 @@ import { readProduct } from '../catalogue/products';
 import { shortOfStock } from '../catalogue/stock';
 import { notify } from '../notifications/notify';
 import { nearestTown } from '../places/towns';
-import type { Db } from '../platform/database/engine';
+import { inserter } from '../platform/database/inserts';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { OrderRow, ProductRow } from '../platform/database/tables';
 import { earlierRecord, type RequestMark } from '../platform/idempotency';
 import { newId, readableCode } from '../platform/ids';
 import type { Platform, Scope } from '../platform/platform';
 import { badField, conflict } from '../platform/refusal';
 import { biddingWindow, jobAlerts } from './lifecycle/bidding';
-import { wakeTime } from './lifecycle/change-order';
+import { insertEvents, wakeTime } from './lifecycle/change-order';
 import { NOT_ON_SALE } from './quotes';
 
 type OrderRequest = z.output<typeof NewOrder>;
@@ -57,13 +58,11 @@ function snapshotOf(product: ProductRow): OrderedProduct {
   };
 }
 
-function orderWithKey(db: Db, client_id: string, idempotency_key: string): Promise<OrderRow | undefined> {
-  return db
-    .selectFrom('orders')
-    .selectAll()
-    .where((eb) => eb.and({ client_id, idempotency_key }))
-    .executeTakeFirst();
-}
+const orderWithKey = prepared((db, { clientId, key }: Slots<{ clientId: string; key: string }>) =>
+  db.selectFrom('orders').selectAll().where('client_id', '=', clientId).where('idempotency_key', '=', key),
+);
+
+const insertOrders = inserter('orders');
 
 const NOTHING_YET = {
   status: 'awaiting_bids',
@@ -101,7 +100,7 @@ export async function placeOrder(
     // The lock also makes a repeat wait for the first request, and then find its order.
     const [client, earlier, product, truckerIds] = await Promise.all([
       lockUser(tx, clientId),
-      earlierRecord(mark, (key) => orderWithKey(tx.db, clientId, key)),
+      earlierRecord(mark, (key) => orderWithKey(tx.db, { clientId, key }).executeTakeFirst()),
       readProduct(tx.db, request.product_id),
       truckersServing(tx.db, siteOf(request)),
     ]);
@@ -130,8 +129,8 @@ export async function placeOrder(
     order.wake_at = wakeTime(order);
 
     const placed = { order_id: order.id, from_status: null, to_status: order.status, actor_id: clientId };
-    tx.write(tx.db.insertInto('orders').values(order));
-    tx.write(tx.db.insertInto('status_events').values({ id: newId(), ...placed, at: tx.now }));
+    insertOrders(tx, [order]);
+    insertEvents(tx, [{ id: newId(), ...placed, at: tx.now }]);
     tx.signal({ type: 'status_changed', to: clientId, order_id: order.id, status: order.status });
     notify(tx, jobAlerts(order, truckerIds));
     return order;

@@ -1,5 +1,6 @@
 import { id as photoId, type Photo } from '@brickbid/domain/contract';
 import { after, DAY, MINUTE } from '@brickbid/domain/time';
+import { locked } from '../platform/database/queries';
 import { API_PREFIX } from '../platform/http/api';
 import { newId } from '../platform/ids';
 import type { PictureWidth } from '../platform/photo-files';
@@ -31,7 +32,7 @@ export async function storePhoto(platform: Platform, uploaderId: string, upload:
 
   // An upload can outlast its uploader's erasure, which then knew nothing of it.
   const uploader = platform.db.selectFrom('users').select('deleted_at').where('id', '=', uploaderId);
-  if ((await platform.engine.locked(uploader).executeTakeFirstOrThrow()).deleted_at) {
+  if ((await locked(uploader).executeTakeFirstOrThrow()).deleted_at) {
     await platform.photoFiles.remove(id);
     await platform.db.deleteFrom('photos').where('id', '=', id).execute();
     throw notSignedIn();

@@ -1,8 +1,8 @@
 import { createHash, randomInt } from 'node:crypto';
-import { v7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 
 /** Ids grow with time, so lists page by id and new rows land at the end of each index. */
-export const newId = (): string => v7();
+export const newId = (): string => uuidv7();
 
 // Crockford's alphabet: nothing in it can be mistaken for something else when read aloud.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

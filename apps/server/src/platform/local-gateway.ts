@@ -2,22 +2,27 @@ import { PAYMENT_TIMEOUT } from '@brickbid/domain/lifecycle';
 import { after, msBetween, SECOND } from '@brickbid/domain/time';
 import type { Clock } from './clock';
 import type { Engine } from './database/engine';
+import { prepared, type Slots } from './database/prepared';
 import type { LedgerRow } from './database/tables';
 import type { ChargeOutcome, PaymentGateway, Transfer } from './gateway';
 
 const SLOW_ANSWER = PAYMENT_TIMEOUT + 2 * SECOND;
 
+/** Gives the first entry made under the key. */
+const recordingOnce = prepared((db, entry: Slots<LedgerRow>) =>
+  db
+    .insertInto('gateway_ledger')
+    .values(entry)
+    .onConflict((clash) => clash.column('key').doUpdateSet({ key: entry.key }))
+    .returning(['outcome', 'answer_at']),
+);
+
 /** Moves no money. Like a real processor, it keeps its own durable record, apart from our payments. */
 export function localGateway(engine: Engine, clock: Clock): PaymentGateway {
-  const record = ({ key, order_id, amount_minor }: Transfer, outcome: LedgerRow['outcome'], delay = 0) =>
-    engine.transaction((db) =>
-      db
-        .insertInto('gateway_ledger')
-        .values({ key, order_id, amount_minor, outcome, answer_at: after(clock.now(), delay) })
-        .onConflict((clash) => clash.column('key').doUpdateSet({ key }))
-        .returning(['outcome', 'answer_at'])
-        .executeTakeFirstOrThrow(),
-    );
+  async function record({ key, order_id, amount_minor }: Transfer, outcome: LedgerRow['outcome'], delay = 0) {
+    const entry = { key, order_id, amount_minor, outcome, answer_at: after(clock.now(), delay) };
+    return (await engine.commit((db) => recordingOnce(db, entry).executeTakeFirst())) ?? entry;
+  }
 
   async function answerTo(entry: Pick<LedgerRow, 'outcome' | 'answer_at'>): Promise<ChargeOutcome> {
     const wait = Math.min(msBetween(clock.now(), entry.answer_at), SLOW_ANSWER);

@@ -24,8 +24,6 @@ export interface Scope {
 /** A transaction. Always pass it down: on SQLite the platform's own handle waits for it to end. */
 export interface Tx extends Scope {
   write: Write;
-  /** Holds the rows that a query selects until the commit. Lock an order, then a person, then a product. */
-  locked: Engine['locked'];
   /** Sent after the commit, and not at all without one. */
   signal: (signal: Signal) => void;
 }
@@ -96,7 +94,6 @@ export async function openPlatform(
           write,
           now: clock.now(),
           market: marketSettings,
-          locked: engine.locked,
           signal: (signal) => signals.push(signal),
         });
         if (signals.length > 0) engine.broadcast(write, signals);

@@ -1,6 +1,7 @@
 import type { Blocker } from '@brickbid/domain/contract';
 import { endSessions } from '../accounts/sessions';
 import { selectOperators } from '../notifications/notify';
+import { locked } from '../platform/database/queries';
 import type { UserRow } from '../platform/database/tables';
 import type { Platform, Tx } from '../platform/platform';
 import { conflict, found } from '../platform/refusal';
@@ -17,10 +18,10 @@ async function lockForErasure(tx: Tx, userId: string): Promise<UserRow | undefin
   if (!user || user.deleted_at) return user;
 
   const theirOrders = tx.db.selectFrom('orders').select('id').where(partyColumn(user), '=', userId);
-  await tx.locked(theirOrders.orderBy('id')).execute();
+  await locked(theirOrders.orderBy('id')).execute();
   // Or two operators could erase each other, each counting on the other to remain.
-  if (user.role === 'operator') await tx.locked(selectOperators(tx.db).orderBy('id')).execute();
-  return tx.locked(selectUser).executeTakeFirst();
+  if (user.role === 'operator') await locked(selectOperators(tx.db).orderBy('id')).execute();
+  return locked(selectUser).executeTakeFirst();
 }
 
 async function erase(tx: Tx, user: UserRow, completerId: string | null): Promise<void> {

@@ -2,6 +2,7 @@ import { daysLeft, DAYS_OF_WARNING, deletionDueAt } from '@brickbid/domain/priva
 import { SECOND } from '@brickbid/domain/time';
 import { notifyOperators } from '../notifications/notify';
 import type { Db } from '../platform/database/engine';
+import { locked } from '../platform/database/queries';
 import type { Scope, Tx } from '../platform/platform';
 import { sweepEach, type Sweep } from '../platform/sweeps';
 import { blockersOf } from './blockers';
@@ -16,7 +17,7 @@ async function progressOf({ db, now }: Scope, request: RequestRow) {
 }
 
 async function announceProgress(tx: Tx, userId: string): Promise<void> {
-  const request = await tx.locked(selectOpen(tx.db).where('users.id', '=', userId)).executeTakeFirst();
+  const request = await locked(selectOpen(tx.db).where('users.id', '=', userId)).executeTakeFirst();
   if (!request) return;
   const progress = await progressOf(tx, request);
   await tx.db.updateTable('deletions').set(progress).where('user_id', '=', userId).execute();

@@ -6,24 +6,21 @@ import { after } from '@brickbid/domain/time';
 import { lockTrucker } from '../../accounts/truckers';
 import { readProduct } from '../../catalogue/products';
 import { shortOfStock } from '../../catalogue/stock';
+import { prepared, type Slots } from '../../platform/database/prepared';
 import { conflict, found } from '../../platform/refusal';
 import type { OrderChange } from '../lifecycle/change';
 import { applyMove, requireMove } from '../lifecycle/moves';
 import { clashWith, obstacleToAccept } from './eligibility';
 import { sameTerms } from './offers';
 
+const bidOn = prepared((db, { orderId, id }: Slots<{ orderId: string; id: string }>) =>
+  db.selectFrom('bids').selectAll().where('id', '=', id).where('order_id', '=', orderId),
+);
+
 export async function acceptBid(change: OrderChange, seen: Acceptance): Promise<void> {
   const { tx, order } = change;
   requireMove('accept', order);
-  const bid = found(
-    await tx.db
-      .selectFrom('bids')
-      .selectAll()
-      .where('id', '=', seen.bid_id)
-      .where('order_id', '=', order.id)
-      .executeTakeFirst(),
-    'bid',
-  );
+  const bid = found(await bidOn(tx.db, { orderId: order.id, id: seen.bid_id }).executeTakeFirst(), 'bid');
   const { fee_minor, slot_start, slot_end } = bid;
   if (bid.status !== 'active')
     throw conflict({ reason: 'bid_not_active', message: 'This bid is no longer open.' });

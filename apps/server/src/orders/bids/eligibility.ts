@@ -3,10 +3,12 @@ import { BOOKED_STATUSES } from '@brickbid/domain/lifecycle';
 import type { Problem } from '@brickbid/domain/problem';
 import { overlaps, type Slot } from '@brickbid/domain/slots';
 import type { Instant } from '@brickbid/domain/time';
+import type { Expression } from 'kysely';
 import type { Trucker } from '../../accounts/truckers';
 import { DELETION_PENDING } from '../../accounts/users';
 import { isHidden } from '../../accounts/visibility';
 import type { Db } from '../../platform/database/engine';
+import { prepared, type Slots } from '../../platform/database/prepared';
 import type { BidRow, OrderRow } from '../../platform/database/tables';
 import { knownSite } from '../site';
 
@@ -17,7 +19,7 @@ export interface Booking extends Slot {
 }
 
 /** The slots that accepted jobs hold in truckers' schedules, from `from` on. */
-export const selectBookings = (db: Db, from: Instant) =>
+export const selectBookings = (db: Db, from: Instant | Expression<Instant>) =>
   db
     .selectFrom('orders')
     .select(['id as order_id', 'reference', 'trucker_id', 'slot_start', 'slot_end'])
@@ -29,21 +31,27 @@ export function bookingsOf(db: Db, truckerId: string, from: Instant): Promise<Bo
   return selectBookings(db, from).where('trucker_id', '=', truckerId).execute();
 }
 
-export function clashWith(db: Db, truckerId: string, slot: Slot): Promise<Booking | undefined> {
-  return selectBookings(db, slot.slot_start)
+const firstClash = prepared((db, { truckerId, slot_start, slot_end }: Slots<Slot & { truckerId: string }>) =>
+  selectBookings(db, slot_start)
     .where('trucker_id', '=', truckerId)
-    .where('slot_start', '<', slot.slot_end)
-    .limit(1)
-    .executeTakeFirst();
+    .where('slot_start', '<', slot_end)
+    .limit(1),
+);
+
+export function clashWith(
+  db: Db,
+  truckerId: string,
+  { slot_start, slot_end }: Slot,
+): Promise<Booking | undefined> {
+  return firstClash(db, { truckerId, slot_start, slot_end }).executeTakeFirst();
 }
 
+const ownBid = prepared((db, { orderId, truckerId }: Slots<{ orderId: string; truckerId: string }>) =>
+  db.selectFrom('bids').selectAll().where('order_id', '=', orderId).where('trucker_id', '=', truckerId),
+);
+
 export function readOwnBid(db: Db, orderId: string, truckerId: string): Promise<BidRow | undefined> {
-  return db
-    .selectFrom('bids')
-    .selectAll()
-    .where('order_id', '=', orderId)
-    .where('trucker_id', '=', truckerId)
-    .executeTakeFirst();
+  return ownBid(db, { orderId, truckerId }).executeTakeFirst();
 }
 
 /** Why a trucker can't bid on anything, in words for them. */

@@ -1,9 +1,9 @@
 import type { Job, JobDetail, Page, PageQuery } from '@brickbid/domain/contract';
-import { baseOf, boundsAround, distanceKm, drivingMinutes, routeKm } from '@brickbid/domain/geo';
+import { baseOf, distanceKm, drivingMinutes, routeKm } from '@brickbid/domain/geo';
 import { maxFeeFor, truckloadsFor, weightKg } from '@brickbid/domain/pricing';
 import { hasFreeSlot } from '@brickbid/domain/slots';
 import { readTrucker, type Trucker } from '../../accounts/truckers';
-import { inside, pageById, wholeList } from '../../platform/database/queries';
+import { boxAround, inside, pageById, wholeList } from '../../platform/database/queries';
 import type { BidRow, OrderRow } from '../../platform/database/tables';
 import type { Scope } from '../../platform/platform';
 import { notFound } from '../../platform/refusal';
@@ -44,7 +44,7 @@ export async function listJobs(
     .selectFrom('orders')
     .selectAll()
     .where('status', '=', 'awaiting_bids')
-    .where(inside(boundsAround(baseOf(trucker), trucker.radius_km), 'site_lat', 'site_lng'));
+    .where(inside(boxAround(baseOf(trucker), trucker.radius_km), 'site_lat', 'site_lng'));
 
   // The database narrows to a box and the rules judge the rest, so a page can take more than one read.
   const jobs: Job[] = [];

@@ -2,6 +2,7 @@ import type { BidOffer } from '@brickbid/domain/contract';
 import { feeProblem, maxFeeFor } from '@brickbid/domain/pricing';
 import { formatSlot, slotProblem, type Slot } from '@brickbid/domain/slots';
 import { lockTrucker } from '../../accounts/truckers';
+import { inserter } from '../../platform/database/inserts';
 import type { BidRow } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { badField, conflict, found } from '../../platform/refusal';
@@ -9,6 +10,8 @@ import { tell, type OrderChange } from '../lifecycle/change';
 import { clashWith, obstacleToBid, readOwnBid, type Booking } from './eligibility';
 
 type Terms = Slot & { fee_minor: number };
+
+const insertBids = inserter('bids');
 
 export const sameTerms = (one: Terms, other: Terms): boolean =>
   one.fee_minor === other.fee_minor && one.slot_start === other.slot_start && one.slot_end === other.slot_end;
@@ -55,11 +58,8 @@ export async function putBid(change: OrderChange, truckerId: string, offer: BidO
     barred: false,
     ...terms,
   };
-  tx.write(
-    earlier
-      ? tx.db.updateTable('bids').set(terms).where('id', '=', bid.id)
-      : tx.db.insertInto('bids').values(bid),
-  );
+  if (earlier) tx.write(tx.db.updateTable('bids').set(terms).where('id', '=', bid.id));
+  else insertBids(tx, [bid]);
 
   if (!edited) order.bid_count += 1;
   if (!edited || !sameTerms(edited, bid)) {

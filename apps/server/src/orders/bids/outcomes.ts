@@ -1,36 +1,41 @@
 import type { Move } from '@brickbid/domain/lifecycle';
 import { readTrucker } from '../../accounts/truckers';
 import { isHidden } from '../../accounts/visibility';
+import { prepared, type Slots } from '../../platform/database/prepared';
 import type { BidRow } from '../../platform/database/tables';
 import { tell, type OrderChange } from '../lifecycle/change';
 
-const bidsOf = ({ tx, order }: OrderChange) => tx.db.updateTable('bids').where('order_id', '=', order.id);
-
 /** Active bids lose, but for the accepted one. */
+const endingBids = prepared(
+  (db, { orderId, acceptedId }: Slots<{ orderId: string; acceptedId: string | null }>) =>
+    db
+      .updateTable('bids')
+      .where('order_id', '=', orderId)
+      .where('status', '=', 'active')
+      .set('status', (eb) =>
+        eb
+          .case()
+          .when('id', '=', acceptedId)
+          .then('accepted' as const)
+          .else('lost' as const)
+          .end(),
+      )
+      .returning(['trucker_id', 'status']),
+);
+
 async function endBidding(change: OrderChange): Promise<void> {
-  const { order } = change;
+  const { tx, order } = change;
   if (order.bid_count === 0) return;
 
-  const ended = await bidsOf(change)
-    .where('status', '=', 'active')
-    .set('status', (eb) =>
-      eb
-        .case()
-        .when('id', '=', order.accepted_bid_id)
-        .then('accepted' as const)
-        .else('lost' as const)
-        .end(),
-    )
-    .returning(['trucker_id', 'status'])
-    .execute();
+  const ended = await endingBids(tx.db, { orderId: order.id, acceptedId: order.accepted_bid_id }).execute();
   order.bid_count = 0;
   for (const bid of ended) if (bid.status === 'lost') tell(change, bid.trucker_id, 'bid_lost');
 }
 
 /** Takes the job from its trucker, whose bid becomes `outcome`. */
 async function unassign(change: OrderChange, outcome: Pick<BidRow, 'status' | 'barred'>): Promise<void> {
-  const { order } = change;
-  await bidsOf(change).where('id', '=', order.accepted_bid_id).set(outcome).execute();
+  const { tx, order } = change;
+  await tx.db.updateTable('bids').where('id', '=', order.accepted_bid_id).set(outcome).execute();
   order.bid_count = outcome.status === 'active' ? 1 : 0;
   order.accepted_bid_id = order.trucker_id = order.slot_start = order.slot_end = null;
   order.delivery_fee_minor = null;

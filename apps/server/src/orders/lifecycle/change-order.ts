@@ -1,6 +1,9 @@
 import { isErased, overdueMove, timerOf } from '@brickbid/domain/order-rules';
 import { SECOND } from '@brickbid/domain/time';
 import { notify } from '../../notifications/notify';
+import { inserter } from '../../platform/database/inserts';
+import { prepared, type Slots } from '../../platform/database/prepared';
+import { locked } from '../../platform/database/queries';
 import type { OrderRow } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
 import { found } from '../../platform/refusal';
@@ -28,17 +31,28 @@ async function catchUp(change: OrderChange): Promise<void> {
 /** Changes to these alone are announced by other signals, or shown to nobody. */
 const QUIET_COLUMNS = new Set(['bid_count', 'remind_at', 'wake_at']);
 
+const lockedOrder = prepared((db, { id }: Slots<{ id: string }>) =>
+  locked(db.selectFrom('orders').selectAll().where('id', '=', id)),
+);
+
+const updatingOrder = prepared((db, { id, ...changes }: Slots<{ id: string }>) =>
+  db.updateTable('orders').set(changes).where('id', '=', id),
+);
+
+export const insertEvents = inserter('status_events');
+
 function save({ tx, order, events, notices }: OrderChange, before: OrderRow): void {
   order.wake_at = wakeTime(order);
-  const changed = Object.entries(order).filter(
-    ([column, value]) => value !== before[column as keyof OrderRow],
+  const changed = (Object.keys(order) as (keyof OrderRow)[]).filter(
+    (column) => order[column] !== before[column],
   );
   if (changed.length > 0) {
-    tx.write(tx.db.updateTable('orders').set(Object.fromEntries(changed)).where('id', '=', order.id));
+    const changes = Object.fromEntries(changed.map((column) => [column, order[column]]));
+    tx.write(updatingOrder(tx.db, { id: order.id, ...changes }));
   }
-  if (events.length > 0) tx.write(tx.db.insertInto('status_events').values(events));
+  insertEvents(tx, events);
 
-  if (changed.some(([column]) => !QUIET_COLUMNS.has(column))) {
+  if (changed.some((column) => !QUIET_COLUMNS.has(column))) {
     for (const to of new Set([order.client_id, before.trucker_id, order.trucker_id])) {
       if (to) tx.signal({ type: 'status_changed', to, order_id: order.id, status: order.status });
     }
@@ -53,8 +67,7 @@ export async function changeOrder<T>(
   work: (change: OrderChange) => Promise<T>,
 ): Promise<T> {
   const { result, refunds } = await platform.transact(async (tx) => {
-    const query = tx.db.selectFrom('orders').selectAll().where('id', '=', orderId);
-    const before = found(await tx.locked(query).executeTakeFirst(), 'order');
+    const before = found(await lockedOrder(tx.db, { id: orderId }).executeTakeFirst(), 'order');
     const change: OrderChange = { tx, order: { ...before }, events: [], notices: [], refunds: [] };
     await catchUp(change);
     const result = await work(change);

@@ -3,6 +3,7 @@ import { PAYMENT_TIMEOUT } from '@brickbid/domain/lifecycle';
 import { formatMoney } from '@brickbid/domain/money';
 import { dueOn } from '@brickbid/domain/order-rules';
 import { after, type Instant } from '@brickbid/domain/time';
+import { prepared, type Slots } from '../../platform/database/prepared';
 import type { PaymentRow } from '../../platform/database/tables';
 import type { ChargeOutcome, Transfer } from '../../platform/gateway';
 import type { Caller } from '../../platform/http/api';
@@ -46,6 +47,15 @@ async function startCharge(change: OrderChange, request: NewPayment, mark: Reque
   return charge;
 }
 
+const settlingOnce = prepared((db, { id, status }: Slots<Pick<PaymentRow, 'id' | 'status'>>) =>
+  db
+    .updateTable('payments')
+    .set({ status, settle_at: null })
+    .where('id', '=', id)
+    .where('settle_at', 'is not', null)
+    .returningAll(),
+);
+
 /** Records the gateway's answer, once, however late it comes and however many callers hear it. */
 async function recordAnswer(
   change: OrderChange,
@@ -57,13 +67,8 @@ async function recordAnswer(
   const confirms = succeeded && isPending && !timedOut(charge, tx.now);
   if (isPending && !confirms) await failAttempt(change);
 
-  const settled = await tx.db
-    .updateTable('payments')
-    .set({ status: confirms ? 'success' : succeeded ? 'refunded' : 'failed', settle_at: null })
-    .where('id', '=', charge.id)
-    .where('settle_at', 'is not', null)
-    .returningAll()
-    .executeTakeFirst();
+  const status = confirms ? 'success' : succeeded ? 'refunded' : 'failed';
+  const settled = await settlingOnce(tx.db, { id: charge.id, status }).executeTakeFirst();
   if (!settled) return readPayment(tx.db, charge.id);
 
   if (succeeded) order.charged_minor += charge.amount_minor;

@@ -1,6 +1,8 @@
 import { PAYMENT_TIMEOUT } from '@brickbid/domain/lifecycle';
 import { after } from '@brickbid/domain/time';
 import type { Db } from '../../platform/database/engine';
+import { inserter } from '../../platform/database/inserts';
+import { prepared, type Slots } from '../../platform/database/prepared';
 import type { PaymentRow } from '../../platform/database/tables';
 import { earlierRecord, type RequestMark } from '../../platform/idempotency';
 import { newId } from '../../platform/ids';
@@ -10,15 +12,23 @@ export function readPayment(db: Db, id: string): Promise<PaymentRow> {
   return db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
-export function earlierPayment({ tx, order }: OrderChange, kind: PaymentRow['kind'], mark: RequestMark) {
-  return earlierRecord(mark, (key) =>
-    tx.db
+const paymentWithKey = prepared(
+  (db, { orderId, kind, key }: Slots<{ orderId: string; kind: PaymentRow['kind']; key: string }>) =>
+    db
       .selectFrom('payments')
       .selectAll()
-      .where((eb) => eb.and({ order_id: order.id, kind, idempotency_key: key }))
-      .executeTakeFirst(),
+      .where('order_id', '=', orderId)
+      .where('kind', '=', kind)
+      .where('idempotency_key', '=', key),
+);
+
+export function earlierPayment({ tx, order }: OrderChange, kind: PaymentRow['kind'], mark: RequestMark) {
+  return earlierRecord(mark, (key) =>
+    paymentWithKey(tx.db, { orderId: order.id, kind, key }).executeTakeFirst(),
   );
 }
+
+const insertPayments = inserter('payments');
 
 /** Records the intent before the gateway is called, so that a sweep can settle whatever a crash leaves. */
 export function recordIntent(
@@ -39,6 +49,6 @@ export function recordIntent(
     at: tx.now,
     ...details,
   };
-  tx.write(tx.db.insertInto('payments').values(payment));
+  insertPayments(tx, [payment]);
   return payment;
 }

@@ -1,4 +1,4 @@
-import type { Compilable, Kysely, SelectQueryBuilder } from 'kysely';
+import type { Compilable, Kysely } from 'kysely';
 import type { Signal } from '../signals';
 import type { Tables } from './tables';
 
@@ -27,9 +27,8 @@ export interface Engine {
   db: Db;
   columnTypes: ColumnTypes;
   transaction: <T>(work: TransactionWork<T>) => Promise<T>;
-  locked: <Database, From extends keyof Database, Row>(
-    query: SelectQueryBuilder<Database, From, Row>,
-  ) => SelectQueryBuilder<Database, From, Row>;
+  /** A transaction of one statement. */
+  commit: <Row>(statement: (db: Db) => Promise<Row>) => Promise<Row>;
   /** Tells the other processes, if and when the transaction commits. */
   broadcast: (write: Write, signals: Signal[]) => void;
   /** An echo is this process's own signal, come back. */

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { Signal } from '../signals';
 import type { Db, Engine, Write } from './engine';
+import { prepared, type Slots } from './prepared';
 import { inBatches } from './queries';
 
 const CHANNEL = 'brickbid';
@@ -18,6 +19,10 @@ interface Payload {
   origin: string;
   signals: Signal[];
 }
+
+const notifying = prepared((db, { payloads }: Slots<{ payloads: Payload[] }>) =>
+  db.selectNoFrom(sql`pg_notify(${CHANNEL}, json_array_elements(${payloads})::text)`.as('sent')),
+);
 
 /** A connection that only listens can't tell a quiet market from a cut cable, so it keeps asking. */
 async function hangUpWhenSilent(client: pg.Client): Promise<void> {
@@ -94,8 +99,7 @@ export function postgresSignals(db: Db, connection: pg.ClientConfig) {
         origin,
         signals: batch,
       }));
-      const notify = sql`select pg_notify(${CHANNEL}, payload::text) from json_array_elements(${payloads}) as payload`;
-      write({ compile: () => notify.compile(db) });
+      write(notifying(db, { payloads }));
     },
     close: async () => {
       closed = true;

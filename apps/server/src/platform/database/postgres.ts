@@ -40,8 +40,7 @@ export function openPostgres(connectionString: string): Engine {
     db,
     columnTypes: { id: 'uuid', instant: 'timestamptz', date: 'date', json: 'jsonb' },
     transaction: (work) => inTransaction(lend, work),
-    // FOR UPDATE would also block inserts that only refer to the row, and deadlock through them.
-    locked: (query) => query.forNoKeyUpdate(),
+    commit: (statement) => statement(db),
     ...signals,
     isOutage: (error) =>
       /^(08|53|57P|58|25006|25P03|E[A-Z_]+$)/.test(errorCode(error)) ||

@@ -1,10 +1,19 @@
 import { id, type Page, type PageQuery } from '@brickbid/domain/contract';
-import type { Bounds } from '@brickbid/domain/geo';
+import { boundsAround, type Bounds, type Point } from '@brickbid/domain/geo';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
 import { badField } from '../refusal';
+import type { Slots } from './prepared';
 
 export const badCursor = () =>
   badField('cursor', { reason: 'bad_cursor', message: 'The cursor must be a next_cursor from this list.' });
+
+/**
+ * Holds the rows that a query selects until the commit. Lock an order, then a person, then a product.
+ * FOR UPDATE would also block inserts that only refer to the row, and deadlock through them.
+ */
+export const locked = <Database, From extends keyof Database, Row>(
+  query: SelectQueryBuilder<Database, From, Row>,
+) => query.forNoKeyUpdate();
 
 /** Cuts a page from rows that were read with one to spare. */
 export function toPage<Row>(rows: Row[], limit: number, cursorOf: (row: Row) => string): Page<Row> {
@@ -42,11 +51,15 @@ export function containing(column: Expression<unknown>, typed: string): Expressi
   return sql`lower(${column}) like lower(${pattern}) escape '!'`;
 }
 
-export function inside(bounds: Bounds, latColumn: string, lngColumn: string): Expression<SqlBool> {
-  const [lat, lng] = [sql.ref(latColumn), sql.ref(lngColumn)];
-  const joiner = sql.raw(bounds.west <= bounds.east ? 'and' : 'or');
-  return sql`${lat} between ${bounds.south} and ${bounds.north}
-    and (${lng} >= ${bounds.west} ${joiner} ${lng} <= ${bounds.east})`;
+/** Holds every point within `km`. Across the 180th meridian it goes right round, so that it stays one range. */
+export function boxAround(centre: Point, km: number): Bounds {
+  const bounds = boundsAround(centre, km);
+  return bounds.west <= bounds.east ? bounds : { ...bounds, west: -180, east: 180 };
+}
+
+export function inside(box: Bounds | Slots<Bounds>, lat: string, lng: string): Expression<SqlBool> {
+  return sql`${sql.ref(lat)} between ${box.south} and ${box.north}
+    and ${sql.ref(lng)} between ${box.west} and ${box.east}`;
 }
 
 export function inBatches<T>(items: T[], size: number): T[][] {

@@ -7,6 +7,8 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
   type DatabaseConnection,
+  type LimitNode,
+  type SelectModifierNode,
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
@@ -79,6 +81,19 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+class Compiler extends SqliteQueryCompiler {
+  /** The one writer holds every row already, and SQLite has no words for a lock. */
+  protected override visitSelectModifier(node: SelectModifierNode): void {
+    if (node.modifier !== 'ForNoKeyUpdate') super.visitSelectModifier(node);
+  }
+
+  /** A bare parameter as the limit makes SQLite plan the statement afresh at every run. */
+  protected override visitLimit(node: LimitNode): void {
+    super.visitLimit(node);
+    this.append(' + 0');
+  }
+}
+
 /** A checkpoint that another process's reader holds up says so only in its result. */
 function emptyTheLog(file: Database.Database): void {
   const patience = file.pragma('busy_timeout', { simple: true }) as number;
@@ -127,18 +142,20 @@ export function openSqlite(path: string): Engine {
     dialect: {
       createDriver: () => new ImmediateDriver({ database: statements }),
       createAdapter: () => new TransactionalAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createQueryCompiler: () => new Compiler(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),
     },
   });
+
+  const transaction = groupCommit(db, statements);
 
   return {
     name: 'sqlite',
     db,
     columnTypes: { id: 'text', instant: 'text', date: 'text', json: 'json_text' },
-    transaction: groupCommit(db, statements),
-    // One writer at a time holds every row, and one process hears every signal.
-    locked: (query) => query,
+    transaction,
+    commit: transaction,
+    // One process hears every signal.
     broadcast: () => undefined,
     listen: () => Promise.resolve(),
     catchUp: () => Promise.resolve(),
