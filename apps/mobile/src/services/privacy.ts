@@ -63,7 +63,7 @@ export const useDeletionPreview = (userId: string) =>
 export function useCompleteDeletion(userId: string) {
   const client = useQueryClient();
   return useMutation({
-    // A large SQLite file takes a while to rewrite.
+    // A large SQLite file takes a while to scrub.
     mutationFn: () =>
       api.post<Deletion>(`/operator/deletions/${userId}/complete`, {}, { timeout: 5 * MINUTE }),
     // The person's words may be in anything that this device has read.

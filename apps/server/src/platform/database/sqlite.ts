@@ -14,7 +14,9 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { asJsonIfObject, errorCode, type Engine } from './engine';
+import { MOST_PAGES } from './sqlite-file-format';
 import { groupCommit } from './sqlite-group-commit';
+import { scrubber } from './sqlite-scrub';
 import type { Tables } from './tables';
 
 const DECODERS: Record<string, ((stored: unknown) => unknown) | undefined> = {
@@ -94,34 +96,6 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
-/** A checkpoint that another process's reader holds up says so only in its result. */
-function emptyTheLog(file: Database.Database): void {
-  const patience = file.pragma('busy_timeout', { simple: true }) as number;
-  // Waiting for that reader would stop this whole process.
-  file.pragma('busy_timeout = 0');
-  try {
-    if (file.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) !== 0) {
-      throw new Error('Another process is reading the database');
-    }
-  } finally {
-    file.pragma(`busy_timeout = ${patience}`);
-  }
-}
-
-/** `secure_delete` misses the copies that moving rows between pages leaves, so the file is rewritten. */
-function scrub(file: Database.Database): void {
-  // Tried first too, so that the long step isn't spent while a backup would make it useless.
-  emptyTheLog(file);
-  // The rewritten copy is as large as the database, so it is made on disk.
-  file.pragma('temp_store = FILE');
-  try {
-    file.exec('vacuum');
-  } finally {
-    file.pragma('temp_store = MEMORY');
-  }
-  emptyTheLog(file);
-}
-
 export function openSqlite(path: string): Engine {
   const file = new Database(path);
   for (const pragma of [
@@ -129,6 +103,7 @@ export function openSqlite(path: string): Engine {
     'synchronous = FULL',
     'foreign_keys = ON',
     'secure_delete = ON',
+    `max_page_count = ${MOST_PAGES}`,
     // Each savepoint's journal would otherwise be a file.
     'temp_store = MEMORY',
   ]) {
@@ -161,8 +136,6 @@ export function openSqlite(path: string): Engine {
     catchUp: () => Promise.resolve(),
     isListening: () => true,
     isOutage: (error) => /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/.test(errorCode(error)),
-    // Taking the one connection waits for any open transaction.
-    scrub: () => db.connection().execute(() => Promise.resolve(scrub(file))),
-    close: () => db.destroy(),
+    ...(file.memory ? { close: () => db.destroy() } : scrubber(db, file)),
   };
 }
