@@ -7,19 +7,12 @@ export type ChoiceChipsProps<Value> = FieldProps & ChoiceProps<Value, Option<Val
 export function ChoiceChips<Value>({ options, value, onChange, ...field }: ChoiceChipsProps<Value>) {
   return (
     <Field {...field}>
-      <OptionGroup label={field.label} flexWrap="wrap" gap="$sm">
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
-            selected={option.value === value}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
-          >
+      <OptionGroup label={field.label} {...{ options, value, onChange }} flexWrap="wrap" gap="$sm">
+        {(option, control, chosen) => (
+          <Chip {...control} selected={chosen} disabled={option.disabled}>
             {option.label}
           </Chip>
-        ))}
+        )}
       </OptionGroup>
     </Field>
   );

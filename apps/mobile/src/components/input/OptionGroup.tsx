@@ -1,5 +1,5 @@
 import { View, type ViewProps } from '@tamagui/core';
-import type { KeyboardEvent } from 'react';
+import { Fragment, type KeyboardEvent, type ReactNode } from 'react';
 
 export interface Option<Value> {
   value: Value;
@@ -26,9 +26,44 @@ function chooseByArrow(event: KeyboardEvent) {
   next?.click();
 }
 
-/** Holds radios or tabs, and lets a browser's arrow keys move between them. */
-export function OptionGroup({ label, ...props }: ViewProps & { label: string }) {
+/** What makes a control one of the group's. */
+interface Control {
+  role: 'radio' | 'tab';
+  onPress: () => void;
+}
+
+type OptionGroupProps<Value, Shown> = Omit<ViewProps, 'children' | 'onChange'> &
+  ChoiceProps<Value, Shown> & {
+    tabs?: boolean;
+    children: (option: Shown, control: Control, chosen: boolean) => ReactNode;
+  };
+
+/** Radios or tabs, each drawn by `children`. A browser's arrow keys move between them. */
+export function OptionGroup<Value, Shown extends Option<Value>>({
+  label,
+  options,
+  value,
+  onChange,
+  tabs,
+  children: draw,
+  ...layout
+}: OptionGroupProps<Value, Shown>) {
   return (
-    <View role="radiogroup" aria-label={label} flexDirection="row" onKeyDown={chooseByArrow} {...props} />
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      flexDirection="row"
+      onKeyDown={chooseByArrow}
+      {...layout}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const state = tabs
+          ? ({ role: 'tab', 'aria-selected': chosen } as const)
+          : ({ role: 'radio', 'aria-checked': chosen } as const);
+        const control = { ...state, onPress: () => onChange(option.value) };
+        return <Fragment key={String(option.value)}>{draw(option, control, chosen)}</Fragment>;
+      })}
+    </View>
   );
 }

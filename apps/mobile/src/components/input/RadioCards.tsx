@@ -17,37 +17,31 @@ export function RadioCards<Value>({
 }: FieldProps & ChoiceProps<Value, DescribedOption<Value>>) {
   return (
     <Field {...field}>
-      <OptionGroup label={field.label} flexDirection="column" gap="$sm">
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Tappable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={chosen}
-              flexDirection="row"
-              alignItems="center"
-              gap="$md"
-              padding="$lg"
-              borderRadius="$panel"
-              borderWidth={1}
-              borderColor={chosen ? '$brandText' : '$line'}
-              backgroundColor={chosen ? '$brandSoft' : '$card'}
-              onPress={() => onChange(option.value)}
-            >
-              {option.icon && <Icon name={option.icon} size={26} color="brandText" />}
-              <YStack flex={1} gap="$xxs">
-                <Body bold>{option.label}</Body>
-                {option.description ? <Muted>{option.description}</Muted> : null}
-              </YStack>
-              <Icon
-                name={chosen ? 'radio-button-on' : 'radio-button-off'}
-                size={24}
-                color={chosen ? 'brandText' : 'outline'}
-              />
-            </Tappable>
-          );
-        })}
+      <OptionGroup label={field.label} {...{ options, value, onChange }} flexDirection="column" gap="$sm">
+        {(option, control, chosen) => (
+          <Tappable
+            {...control}
+            flexDirection="row"
+            alignItems="center"
+            gap="$md"
+            padding="$lg"
+            borderRadius="$panel"
+            borderWidth={1}
+            borderColor={chosen ? '$brandText' : '$line'}
+            backgroundColor={chosen ? '$brandSoft' : '$card'}
+          >
+            {option.icon && <Icon name={option.icon} size={26} color="brandText" />}
+            <YStack flex={1} gap="$xxs">
+              <Body bold>{option.label}</Body>
+              {option.description ? <Muted>{option.description}</Muted> : null}
+            </YStack>
+            <Icon
+              name={chosen ? 'radio-button-on' : 'radio-button-off'}
+              size={24}
+              color={chosen ? 'brandText' : 'outline'}
+            />
+          </Tappable>
+        )}
       </OptionGroup>
     </Field>
   );

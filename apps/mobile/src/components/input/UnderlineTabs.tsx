@@ -6,7 +6,7 @@ import { Tappable } from '../button/Tappable';
 import { Small } from '../text/Text';
 import { OptionGroup, type ChoiceProps } from './OptionGroup';
 
-export function UnderlineTabs<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+export function UnderlineTabs<Value>(choice: ChoiceProps<Value>) {
   return (
     <ScrollView
       horizontal
@@ -16,34 +16,28 @@ export function UnderlineTabs<Value>({ label, options, value, onChange }: Choice
       style={{ flexGrow: 0, marginHorizontal: -space.lg }}
       contentContainerStyle={{ paddingHorizontal: space.xs }}
     >
-      <OptionGroup role="tablist" label={label}>
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Tappable
-              key={String(option.value)}
-              role="tab"
-              aria-selected={chosen}
-              minHeight="$target"
-              paddingHorizontal="$md"
-              justifyContent="flex-end"
-              outlineOffset={-2}
-              onPress={() => onChange(option.value)}
+      <OptionGroup tabs {...choice}>
+        {(option, control, chosen) => (
+          <Tappable
+            {...control}
+            minHeight="$target"
+            paddingHorizontal="$md"
+            justifyContent="flex-end"
+            outlineOffset={-2}
+          >
+            <Small
+              bold={chosen}
+              color={chosen ? '$brandText' : '$muted'}
+              minWidth={20}
+              paddingVertical={10}
+              textAlign="center"
+              borderBottomWidth={3}
+              borderColor={chosen ? '$brand' : 'transparent'}
             >
-              <Small
-                bold={chosen}
-                color={chosen ? '$brandText' : '$muted'}
-                minWidth={20}
-                paddingVertical={10}
-                textAlign="center"
-                borderBottomWidth={3}
-                borderColor={chosen ? '$brand' : 'transparent'}
-              >
-                {option.label}
-              </Small>
-            </Tappable>
-          );
-        })}
+              {option.label}
+            </Small>
+          </Tappable>
+        )}
       </OptionGroup>
     </ScrollView>
   );

@@ -10,6 +10,7 @@ import { Figure } from '@/components/media/Figure';
 import { Small } from '@/components/text/Text';
 
 const SCALE = Array.from({ length: FIELDS.stars.max }, (_, at) => at + 1);
+const CHOICES = SCALE.map((value) => ({ value, label: countOf(value, 'star') }));
 
 const outOfAll = (stars: number) => `${stars} out of ${SCALE.length}`;
 
@@ -33,23 +34,20 @@ export function StarsField({ name, label }: { name: string; label: string }) {
   return (
     <Field label={label} error={error}>
       <XStack flexWrap="wrap" alignItems="center" columnGap="$md">
-        <OptionGroup label={label}>
-          {SCALE.map((star) => (
+        <OptionGroup label={label} options={CHOICES} value={value} onChange={onChange}>
+          {(star, control) => (
             <Tappable
-              key={star}
-              role="radio"
-              aria-label={countOf(star, 'star')}
-              aria-checked={star === value}
+              {...control}
+              aria-label={star.label}
               width="$control"
               height="$control"
               alignItems="center"
               justifyContent="center"
               borderRadius="$control"
-              onPress={() => onChange(star)}
             >
-              <Star lit={star <= (value ?? 0)} size={32} />
+              <Star lit={star.value <= (value ?? 0)} size={32} />
             </Tappable>
-          ))}
+          )}
         </OptionGroup>
         {value ? <Small bold>{outOfAll(value)}</Small> : null}
       </XStack>
