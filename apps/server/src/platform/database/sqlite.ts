@@ -104,6 +104,8 @@ export function openSqlite(path: string): Engine {
     'foreign_keys = ON',
     'secure_delete = ON',
     `max_page_count = ${MOST_PAGES}`,
+    // 64 MB holds the upper pages of every index in a market of a million orders.
+    'cache_size = -65536',
     // Each savepoint's journal would otherwise be a file.
     'temp_store = MEMORY',
   ]) {
