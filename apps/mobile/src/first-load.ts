@@ -1,2 +1,0 @@
-// A phone has all its code on board; only browsers download it in parts.
-export {};
