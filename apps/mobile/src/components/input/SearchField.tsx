@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useOptimistic, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { IconButton } from '../button/IconButton';
@@ -15,12 +15,21 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
+/** A key shows at once, and `onChangeText` runs as a transition: the results never hold up the next key. */
 export function SearchField({ label, placeholder = label, value, onChangeText }: SearchFieldProps) {
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
+  const [typed, setTyped] = useOptimistic(value);
+
+  function type(text: string) {
+    startTransition(() => {
+      setTyped(text);
+      onChangeText(text);
+    });
+  }
 
   function clear() {
-    onChangeText('');
+    type('');
     input.current?.focus();
   }
 
@@ -39,16 +48,16 @@ export function SearchField({ label, placeholder = label, value, onChangeText }:
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
-        value={value}
+        value={typed}
         maxLength={LONGEST_SEARCH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        onChangeText={onChangeText}
+        onChangeText={type}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
       />
-      {value !== '' && <IconButton icon="close-circle" label="Clear search" color="muted" onPress={clear} />}
+      {typed !== '' && <IconButton icon="close-circle" label="Clear search" color="muted" onPress={clear} />}
     </InputFrame>
   );
 }

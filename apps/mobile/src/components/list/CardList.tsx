@@ -1,5 +1,5 @@
 import { styled, View } from '@tamagui/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { useOnline } from '@/services/connection';
@@ -15,6 +15,7 @@ const Gap = styled(View, { height: space.sm });
 const Separator = () => <Gap />;
 
 export interface CardListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem' | 'onRefresh'> {
+  ref?: Ref<FlatList<Item>>;
   renderItem: (item: Item, index: number) => ReactElement;
   header?: ReactNode;
   empty?: ReactElement;

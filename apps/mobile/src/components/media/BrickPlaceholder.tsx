@@ -1,28 +1,34 @@
-import { View } from '@tamagui/core';
-import { XStack, YStack } from '@tamagui/stacks';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-/** Relative brick lengths, course by course, in stretcher bond. */
-const COURSES = [
-  [2, 2],
-  [1, 2, 1],
-  [2, 2],
-];
+import { colors } from '@/styles/tokens';
 
-export function BrickPlaceholder() {
+/** Three courses in stretcher bond. */
+const BRICKS = ['whole', 'whole', 'half', 'whole', 'half', 'whole', 'whole'] as const;
+
+/** Made of the platform's plain views, since a list may draw one in every row. */
+export const BrickPlaceholder = memo(function BrickPlaceholder() {
   return (
-    <YStack width="56%" maxWidth={120} aspectRatio={1.5} justifyContent="space-between" opacity={0.4}>
-      {COURSES.map((bricks, course) => (
-        <XStack key={course} height="28%" justifyContent="space-between">
-          {bricks.map((length, brick) => (
-            <View
-              key={brick}
-              width={length === 2 ? '48%' : '22%'}
-              borderRadius={2}
-              backgroundColor="$outline"
-            />
-          ))}
-        </XStack>
+    <View style={styles.wall}>
+      {BRICKS.map((brick, place) => (
+        <View key={place} style={[styles.brick, styles[brick]]} />
       ))}
-    </YStack>
+    </View>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  wall: {
+    width: '56%',
+    maxWidth: 120,
+    aspectRatio: 1.5,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignContent: 'space-between',
+    opacity: 0.4,
+  },
+  brick: { height: '28%', borderRadius: 2, backgroundColor: colors.outline },
+  whole: { width: '48%' },
+  half: { width: '22%' },
+});

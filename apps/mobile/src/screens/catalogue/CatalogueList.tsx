@@ -14,8 +14,8 @@ import { useMarket } from '@/services/market';
 import { PictureZoom } from '../product/PictureZoom';
 import { useMatches, type Filters, type Sort } from './filters';
 import { ProductRow } from './ProductRow';
-import { SMALL_BATCHES } from './small-batches';
 import { SortBar } from './SortBar';
+import { useResultList } from './useResultList';
 import { useTicking } from './useTicking';
 
 interface CatalogueListProps {
@@ -30,6 +30,7 @@ export const CatalogueList = memo(function CatalogueList({ filters, onClearFilte
   const [enlarged, setEnlarged] = useState<Product>();
   const { toggle, explanation } = useTicking();
   const matches = useMatches(catalogue.data, filters, useDeferredValue(sort)) ?? [];
+  const list = useResultList(filters);
 
   const { refetch } = catalogue;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -77,9 +78,7 @@ export const CatalogueList = memo(function CatalogueList({ filters, onClearFilte
   return (
     <>
       <CardList
-        // Other filters start a new list, from the top.
-        key={JSON.stringify(filters)}
-        {...SMALL_BATCHES}
+        {...list}
         data={matches}
         renderItem={renderRow}
         header={header}

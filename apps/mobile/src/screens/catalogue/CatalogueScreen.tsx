@@ -1,19 +1,22 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { FloatingPill } from '@/components/button/FloatingPill';
 import { Screen } from '@/components/layout/Screen';
-import { useTicks } from '@/stores/ticks';
+import { useTicks, type Tick } from '@/stores/ticks';
 import { compareLink } from '../compare/compare-link';
 import { CatalogueList } from './CatalogueList';
 import { FilterBar, PriceFilter } from './FilterBar';
 import { NO_FILTERS, type Filters } from './filters';
 
-function ComparePill() {
-  // The tick is drawn first, and the pill follows.
-  const { ticks } = useDeferredValue(useTicks());
+const Pill = memo(function Pill({ ticks }: { ticks: Tick[] }) {
   if (ticks.length === 0) return null;
   return (
     <FloatingPill label="Compare" icon="git-compare-outline" count={ticks.length} href={compareLink(ticks)} />
   );
+});
+
+/** The tick is drawn first, and the pill follows. */
+function ComparePill() {
+  return <Pill ticks={useDeferredValue(useTicks().ticks)} />;
 }
 
 export function CatalogueScreen() {

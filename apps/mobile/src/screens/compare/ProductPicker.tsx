@@ -1,7 +1,7 @@
 import type { Product } from '@brickbid/domain/contract';
 import { formatSize } from '@brickbid/domain/product-facts';
 import { YStack } from '@tamagui/stacks';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -17,7 +17,7 @@ import { useCatalogue } from '@/services/catalogue';
 import { useMarket } from '@/services/market';
 import { size } from '@/styles/tokens';
 import { searchProducts } from '../catalogue/search';
-import { SMALL_BATCHES } from '../catalogue/small-batches';
+import { useResultList } from '../catalogue/useResultList';
 
 const LIST_HEIGHT = 420;
 
@@ -31,8 +31,8 @@ interface ProductPickerProps {
 export function ProductPicker({ title, excludedIds, onPick, onClose }: ProductPickerProps) {
   const market = useMarket();
   const catalogue = useCatalogue();
-  const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed);
+  const [search, setSearch] = useState('');
+  const list = useResultList(search);
   const { data: products, complete } = catalogue;
   const matches = useMemo(
     () => searchProducts(products ?? [], search).filter(({ id }) => !excludedIds.includes(id)),
@@ -47,12 +47,11 @@ export function ProductPicker({ title, excludedIds, onPick, onClose }: ProductPi
   return (
     <Sheet open wide scroll={false} title={title} onClose={onClose}>
       <YStack paddingHorizontal="$lg" paddingBottom="$sm">
-        <SearchField label="Search for a brick" value={typed} onChangeText={setTyped} />
+        <SearchField label="Search for a brick" value={search} onChangeText={setSearch} />
       </YStack>
       <FlatList
-        key={search}
         {...scrollBehaviour}
-        {...SMALL_BATCHES}
+        {...list}
         style={{ height: LIST_HEIGHT }}
         data={matches}
         renderItem={({ item }) => (
