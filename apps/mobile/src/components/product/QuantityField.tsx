@@ -48,7 +48,12 @@ interface QuantityFieldProps {
   error?: string;
 }
 
-export function QuantityField({ product, value, onChange, error }: QuantityFieldProps) {
+export const QuantityField = memo(function QuantityField({
+  product,
+  value,
+  onChange,
+  error,
+}: QuantityFieldProps) {
   const market = useMarket();
   const messageId = useId();
   const [step, setStep] = useState<number>(STEPS[0]);
@@ -120,4 +125,4 @@ export function QuantityField({ product, value, onChange, error }: QuantityField
       ) : null}
     </YStack>
   );
-}
+});

@@ -3,22 +3,27 @@ import { canBeOrdered } from '@brickbid/domain/product-facts';
 import { useMedia } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { Button } from '@/components/button/Button';
 import { QueryView } from '@/components/feedback/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { useProduct } from '@/services/products';
 import { CheckoutBar } from './CheckoutBar';
 import { Overview } from './Overview';
+import { QuantityProvider } from './quantity';
 import { QuantitySection } from './QuantitySection';
 import { Specifications } from './Specifications';
-import { useQuantity } from './useQuantity';
 import { WallCalculator } from './wall/WallCalculator';
-import { WallWorking } from './wall/WallWorking';
+import { WallResult } from './WallResult';
 
 export function ProductScreen() {
   const query = useProduct(useLocalSearchParams<{ id: string }>().id);
-  if (query.data) return <ProductDetail key={query.id} product={query.data} />;
+  if (query.data) {
+    return (
+      <QuantityProvider key={query.id} product={query.data}>
+        <ProductDetail product={query.data} />
+      </QuantityProvider>
+    );
+  }
   return (
     <Screen title="Product" back="/catalogue">
       <QueryView query={query}>{() => null}</QueryView>
@@ -28,13 +33,10 @@ export function ProductScreen() {
 
 function ProductDetail({ product }: { product: Product }) {
   const { roomy } = useMedia();
-  const { typed, setTyped, quantity, problem, working, followWall } = useQuantity(product);
-  // The working may follow a keystroke; the quantity and its subtotal never lag.
-  const settledWorking = useDeferredValue(working);
   const specifications = <Specifications product={product} />;
 
   const footer = canBeOrdered(product) ? (
-    <CheckoutBar product={product} quantity={quantity} blocked={Boolean(problem)} />
+    <CheckoutBar product={product} />
   ) : (
     <Button variant="secondary" onPress={() => router.dismissTo('/catalogue')}>
       Choose another brick
@@ -52,14 +54,9 @@ function ProductDetail({ product }: { product: Product }) {
           {product.active && (
             <>
               <WallCalculator>
-                {settledWorking && <WallWorking {...settledWorking} />}
-                {working && working.estimate.quantity !== quantity && (
-                  <Button small variant="outline" onPress={followWall}>
-                    Use this count
-                  </Button>
-                )}
+                <WallResult />
               </WallCalculator>
-              <QuantitySection product={product} typed={typed} quantity={quantity} onChange={setTyped} />
+              <QuantitySection product={product} />
             </>
           )}
           {!roomy && specifications}

@@ -9,18 +9,9 @@ import { FactRow } from '@/components/list/FactRow';
 import { FACTS } from '@/components/product/facts';
 import { QuantityField } from '@/components/product/QuantityField';
 import { useMarket } from '@/services/market';
+import { useQuantity } from './quantity';
 
-interface QuantitySectionProps {
-  product: Product;
-  typed: string;
-  quantity: number | undefined;
-  onChange: (typed: string) => void;
-}
-
-const Amounts = memo(function Amounts({
-  product,
-  quantity,
-}: Pick<QuantitySectionProps, 'product' | 'quantity'>) {
+const Amounts = memo(function Amounts({ product, quantity }: { product: Product; quantity?: number }) {
   const market = useMarket();
   return (
     <>
@@ -41,11 +32,22 @@ const Amounts = memo(function Amounts({
   );
 });
 
-export function QuantitySection({ product, typed, quantity, onChange }: QuantitySectionProps) {
+function QuantityAndAmounts({ product }: { product: Product }) {
+  const { typed, isByHand, setTyped, quantity } = useQuantity();
+  // A key in the wall's fields is drawn first, and the count follows.
+  const following = useDeferredValue(typed);
+  return (
+    <>
+      <QuantityField product={product} value={isByHand ? typed : following} onChange={setTyped} />
+      <Amounts product={product} quantity={useDeferredValue(quantity)} />
+    </>
+  );
+}
+
+export function QuantitySection({ product }: { product: Product }) {
   return (
     <Section title="Quantity">
-      <QuantityField product={product} value={typed} onChange={onChange} />
-      <Amounts product={product} quantity={useDeferredValue(quantity)} />
+      <QuantityAndAmounts product={product} />
     </Section>
   );
 }

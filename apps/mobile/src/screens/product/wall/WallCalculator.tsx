@@ -46,8 +46,7 @@ const SurfaceButtons = memo(function SurfaceButtons({ started, ...counts }: Surf
   );
 });
 
-/** Edits the builder's wall. The children show what it comes to. */
-export function WallCalculator({ children }: PropsWithChildren) {
+function WallFields() {
   const { draft, problem } = useWall();
   const { walls, openings, ...options } = draft;
   const started = [...walls, ...openings].some((each) => each.length || each.height || each.area);
@@ -65,13 +64,22 @@ export function WallCalculator({ children }: PropsWithChildren) {
     ));
 
   return (
-    <Section title="Wall calculator">
+    <>
       {fieldsOf('walls')}
       {fieldsOf('openings')}
       <SurfaceButtons walls={walls.length} openings={openings.length} started={started} />
       <Divider />
       <WallOptions {...options} />
       {problem && <Notice tone="danger">{problem}</Notice>}
+    </>
+  );
+}
+
+/** Edits the builder's wall. The children show what it comes to. */
+export function WallCalculator({ children }: PropsWithChildren) {
+  return (
+    <Section title="Wall calculator">
+      <WallFields />
       {children}
     </Section>
   );
