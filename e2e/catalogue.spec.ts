@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { stockBricks } from './support/bricks';
+import { button } from './support/controls';
 import { allowConsoleError, expect, expectSoundScreen, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const rows = (page: Page) => page.getByRole('link', { name: /per m²/ });
 const tick = (page: Page, name: string) => page.getByRole('checkbox', { name: `Compare ${name}` });
 const expectRows = (page: Page, ...names: string[]) =>
@@ -112,6 +112,13 @@ test('5,000 products show early, download once, and all open offline', async ({ 
   await unchanged;
   await expect(page.getByText('5,000 products')).toBeVisible();
   expect(await rows(page).count(), 'only the rows near the window are drawn').toBeLessThan(60);
+
+  // Other results reuse the rows, and must start from the top.
+  await rows(page).nth(9).scrollIntoViewIfNeeded();
+  await expect(rows(page).first()).not.toBeInViewport();
+  await page.getByRole('searchbox').fill('sample 49');
+  await expect(rows(page).first()).toContainText('Sample 49');
+  await expect(rows(page).first()).toBeInViewport();
 
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();

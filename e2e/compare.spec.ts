@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { stockBricks } from './support/bricks';
+import { button } from './support/controls';
 import { expect, expectSoundScreen, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const label = (page: Page, name: string) => page.getByRole('rowheader', { name, exact: true });
 const cells = (page: Page, name: string) =>
   page
