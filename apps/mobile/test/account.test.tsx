@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { currentAddress, openApp } from './support/app';
 import { fakeSocket } from './support/fake-socket';
-import { addProduct, placeBid, placeOrder } from './support/orders';
+import { addProduct, placeOrder } from './support/orders';
 import { setOnline } from './support/phone';
 import { PASSWORD, standIn } from './support/server';
 
@@ -35,7 +35,7 @@ describe('getting in', () => {
   });
 
   test('a trucker adds a vehicle and a base, and waits for approval', async () => {
-    const trucker = await server.newcomer();
+    const trucker = await server.market.newcomer();
     await openApp('/profile', trucker);
     await press(/^Trucker/, 'radio');
     await press('Continue');
@@ -66,7 +66,7 @@ describe('getting in', () => {
   });
 
   test('a link opened signed out comes back after a failed and then a good sign-in', async () => {
-    const client = await server.newClient();
+    const client = await server.market.client();
     await openApp('/profile/password');
     await fill({ Email: client.email, Password: 'not the password' });
     await press('Sign in');
@@ -77,7 +77,7 @@ describe('getting in', () => {
   });
 
   test("an operator's code resets a password", async () => {
-    const client = await server.newClient();
+    const client = await server.market.client();
     const { code } = await server.operator.post('/operator/password-resets', { email: client.email });
     await openApp('/reset-password');
     await fill({ Email: client.email, 'Reset code': 'WRONG', 'New password': 'another password' });
@@ -98,7 +98,7 @@ describe('getting in', () => {
 
 describe('the profile', () => {
   test('a rejected trucker hears of it at once, reads why and resubmits', async () => {
-    const trucker = await server.newTrucker({ approval: 'pending' });
+    const trucker = await server.market.trucker({ approval: 'pending' });
     await openApp('/profile', trucker);
     await screen.findByText('Pending');
     const rejection = { approval: 'rejected', reason: 'The plate is incomplete.' };
@@ -114,7 +114,7 @@ describe('the profile', () => {
   });
 
   test('an edit is kept when saving offline, and leaving it asks first', async () => {
-    await openApp('/profile', await server.newClient());
+    await openApp('/profile', await server.market.client());
     await press('Edit profile', 'link');
     await fill({ Name: 'New Name' });
     act(() => setOnline(false));
@@ -130,7 +130,7 @@ describe('the profile', () => {
   });
 
   test('changing the password needs the present one', async () => {
-    const client = await server.newClient();
+    const client = await server.market.client();
     await openApp('/profile/password', client);
     await fill({ 'Current password': 'not the password', 'New password': 'another password' });
     await press('Change password');
@@ -144,9 +144,9 @@ describe('the profile', () => {
 
 describe('notifications', () => {
   test('a bid is listed as unread, and opens its order', async () => {
-    const client = await server.newClient();
+    const client = await server.market.client();
     const order = await placeOrder(server, client, await addProduct(server));
-    await placeBid(server.trucker, order);
+    await server.market.bid(server.trucker, order);
     await openApp('/notifications', client);
     await screen.findByRole('tab', { name: 'Notifications, 1 unread' });
 
@@ -157,7 +157,7 @@ describe('notifications', () => {
 
   test('an event shows a banner unless its topic is muted', async () => {
     const event = (kind, body) => ({ type: 'notification', data: { id: body, kind, body, order_id: 'any' } });
-    const client = await server.newClient();
+    const client = await server.market.client();
     const socket = fakeSocket();
     await openApp('/profile/notifications', client);
     await screen.findByText('Bids');

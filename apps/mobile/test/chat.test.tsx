@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { signOut } from '@/services/tokens';
 import { openApp, restartApp } from './support/app';
 import { fakeSocket } from './support/fake-socket';
-import { acceptBid, addProduct, pay, placeBid, placeOrder } from './support/orders';
+import { addProduct, placeOrder } from './support/orders';
 import { setOnline, storedOnPhone } from './support/phone';
 import { standIn } from './support/server';
 
@@ -11,8 +11,8 @@ const server = standIn();
 
 async function chatOnPaidOrder() {
   const order = await placeOrder(server, server.client, await addProduct(server));
-  await acceptBid(server.client, await placeBid(server.trucker, order));
-  await pay(server.client, order);
+  await server.market.accept(server.client, await server.market.bid(server.trucker, order));
+  await server.market.pay(server.client, order);
   const path = `/orders/${order.id}/threads/${server.trucker.id}/messages`;
   return {
     order,

@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { signOut } from '@/services/tokens';
 import { openApp, restartApp } from './support/app';
 import { gps, resetGps, wakeTask } from './support/gps';
-import { acceptBid, addProduct, pay, placeBid, placeOrder } from './support/orders';
+import { addProduct, placeOrder } from './support/orders';
 import { setOnline, storedOnPhone } from './support/phone';
 import { standIn } from './support/server';
 
@@ -50,11 +50,11 @@ async function depart() {
 beforeAll(async () => (product = await addProduct(server)));
 beforeEach(async () => {
   resetGps();
-  trucker = await server.newTrucker();
+  trucker = await server.market.trucker();
   order = await placeOrder(server, server.client, product);
-  await acceptBid(server.client, await placeBid(trucker, order));
-  await pay(server.client, order);
-  await trucker.post(`/orders/${order.id}/steps`, { step: 'loaded' });
+  await server.market.accept(server.client, await server.market.bid(trucker, order));
+  await server.market.pay(server.client, order);
+  await server.market.step(trucker, order, 'loaded');
 });
 
 test('permission is asked on Depart alone, and Delivered needs a photo and ends the sharing', async () => {

@@ -3,7 +3,7 @@ import { printAsync } from 'expo-print';
 import { shareFile } from '@/device/share-file';
 import { currentAddress, openApp, restartApp } from './support/app';
 import { fakeSocket } from './support/fake-socket';
-import { acceptBid, addProduct, pay, placeBid, placeOrder } from './support/orders';
+import { addProduct, placeOrder } from './support/orders';
 import { setOnline } from './support/phone';
 import { standIn } from './support/server';
 
@@ -33,7 +33,7 @@ async function confirmPayment() {
 }
 
 test('checkout keeps its draft through no signal and a restart, then places the order', async () => {
-  const [client, product] = await Promise.all([server.newClient(), addProduct(server)]);
+  const [client, product] = await Promise.all([server.market.client(), addProduct(server)]);
   const address = `/checkout?product=${product.id}&quantity=1000`;
   await openApp(address, client);
 
@@ -58,18 +58,18 @@ test('checkout keeps its draft through no signal and a restart, then places the 
 
 test('live bids leave rows under a finger in place; the chosen one is paid for after a decline', async () => {
   const [client, rival, product] = await Promise.all([
-    server.newClient(),
-    server.newTrucker(),
+    server.market.client(),
+    server.market.trucker(),
     addProduct(server),
   ]);
   const order = await placeOrder(server, client, product);
-  await placeBid(server.trucker, order, 40_000);
+  await server.market.bid(server.trucker, order, { fee_minor: 40_000 });
   const socket = fakeSocket();
   await openApp(`/orders/${order.id}`, client);
   await socket.live();
 
   fireEvent(await screen.findByTestId('bid'), 'touchStart');
-  const cheaper = await placeBid(rival, order, 35_000);
+  const cheaper = await server.market.bid(rival, order);
   await socket.play({ type: 'bid_new', data: { order_id: order.id, bid_id: cheaper.id } });
   await waitFor(() => expect(fees()).toEqual(['$400.00', '$350.00']));
   await press(/Sort by fee/);
@@ -88,10 +88,10 @@ test('live bids leave rows under a finger in place; the chosen one is paid for a
 });
 
 test('a refund that changed unheard is refused and shown; the receipt prints and shares', async () => {
-  const [client, product] = await Promise.all([server.newClient(), addProduct(server)]);
+  const [client, product] = await Promise.all([server.market.client(), addProduct(server)]);
   const order = await placeOrder(server, client, product, { job_reference: '<b>Plot 7</b>' });
-  await acceptBid(client, await placeBid(server.trucker, order, 35_001));
-  await pay(client, order);
+  await server.market.accept(client, await server.market.bid(server.trucker, order, { fee_minor: 35_001 }));
+  await server.market.pay(client, order);
   const socket = fakeSocket();
   await openApp('/orders', client);
   await socket.live();
@@ -100,7 +100,7 @@ test('a refund that changed unheard is refused and shown; the receipt prints and
   await press('Cancel order');
   await screen.findByText('Your refund');
   const confirm = screen.getAllByRole('button', { name: 'Cancel order' }).at(-1);
-  await server.trucker.post(`/orders/${order.id}/steps`, { step: 'loaded' });
+  await server.market.step(server.trucker, order, 'loaded');
   fireEvent.press(confirm);
   expect(await screen.findByText(/It was \$850.01 and is now \$675.01/)).toBeOnTheScreen();
   await press('See why');

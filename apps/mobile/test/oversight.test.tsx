@@ -3,7 +3,7 @@ import path from 'node:path';
 import { uploadPhoto } from '@/services/photos';
 import { currentAddress, openApp, signInAs } from './support/app';
 import { fakeSocket } from './support/fake-socket';
-import { acceptBid, addProduct, pay, placeBid, placeOrder } from './support/orders';
+import { addProduct, placeOrder } from './support/orders';
 import { storedOnPhone } from './support/phone';
 import { standIn } from './support/server';
 
@@ -20,9 +20,9 @@ const type = async (label, text) => fireEvent.changeText(await screen.findByLabe
 async function orderInTransit() {
   const { client } = server;
   const order = await placeOrder(server, client, await addProduct(server));
-  await acceptBid(client, await placeBid(server.trucker, order));
-  await pay(client, order);
-  for (const step of ['loaded', 'depart']) await server.trucker.post(`/orders/${order.id}/steps`, { step });
+  await server.market.accept(client, await server.market.bid(server.trucker, order));
+  await server.market.pay(client, order);
+  for (const step of ['loaded', 'depart']) await server.market.step(server.trucker, order, step);
   return order;
 }
 
@@ -110,7 +110,7 @@ describe('in a market that is set up', () => {
   });
 
   test('the operator approves a trucker and issues them a reset code', async () => {
-    const trucker = await server.newTrucker({ approval: 'pending' });
+    const trucker = await server.market.trucker({ approval: 'pending' });
     await openApp('/operator/truckers', server.operator);
     await press(/^Approve /);
     await screen.findByText('Nobody is waiting');

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { currentAddress, openApp } from './support/app';
-import { acceptBid, addProduct, placeBid, placeOrder } from './support/orders';
+import { addProduct, placeOrder } from './support/orders';
 import { setOnline, storedOnPhone } from './support/phone';
 import { PASSWORD, standIn } from './support/server';
 
@@ -44,7 +44,7 @@ test('the privacy page can be read signed out', async () => {
 });
 
 test('a client sees their counts and blockers, asks with their password, and takes it back', async () => {
-  const client = await server.newClient();
+  const client = await server.market.client();
   const product = await addProduct(server);
   const active = await placeOrder(server, client, product);
   await client.post(`/orders/${(await placeOrder(server, client, product)).id}/cancel`, {});
@@ -69,8 +69,8 @@ test('a client sees their counts and blockers, asks with their password, and tak
 });
 
 test.each([
-  ['someone with no role', () => server.newcomer()],
-  ['a pending trucker', () => server.newTrucker({ approval: 'pending' })],
+  ['someone with no role', () => server.market.newcomer()],
+  ['a pending trucker', () => server.market.trucker({ approval: 'pending' })],
 ])('%s can ask, and the phone forgets them on completion', async (_, make) => {
   const person = await make();
   await openApp('/profile/deletion', person);
@@ -90,7 +90,7 @@ test.each([
 });
 
 test('the JSON goes to the share sheet, and offline nothing is sent', async () => {
-  const client = await server.newClient({ name: 'Zoë Sample' });
+  const client = await server.market.client({ name: 'Zoë Sample' });
   await openApp('/profile/deletion', client);
   await press(/^JSON file/);
   const uri = 'file:///cache/shared/brickbid-data.json';
@@ -105,9 +105,9 @@ test('the JSON goes to the share sheet, and offline nothing is sent', async () =
 });
 
 test('an operator sees what blocks a request, completes it once free, and finds its record', async () => {
-  const [client, trucker] = [await server.newClient(), await server.newTrucker()];
+  const [client, trucker] = [await server.market.client(), await server.market.trucker()];
   const order = await placeOrder(server, client, await addProduct(server));
-  await acceptBid(client, await placeBid(trucker, order));
+  await server.market.accept(client, await server.market.bid(trucker, order));
   await ask(trucker);
   await openApp('/operator/deletions', server.operator);
 

@@ -14,7 +14,7 @@ import { addTrip } from '@/stores/trips';
 import { currentAddress, openApp, restartApp, signInAs } from './support/app';
 import { fakeSocket } from './support/fake-socket';
 import { wakeTask } from './support/gps';
-import { acceptBid, addProduct, pay, placeBid, placeOrder } from './support/orders';
+import { addProduct, placeOrder } from './support/orders';
 import { setOnline, storedOnPhone } from './support/phone';
 import { PASSWORD, standIn } from './support/server';
 
@@ -58,7 +58,7 @@ describe('refreshing', () => {
     ['the server refuses', (client) => signInAs(withRefusedToken(client))],
     ['has expired by the phone', (client) => signInAs(client).then(() => moveClock(DAY))],
   ])('five requests and the socket share one refresh of a token that %s', async (_, signInStale) => {
-    const client = await server.newClient();
+    const client = await server.market.client();
     await signInStale(client);
     const requests = onTheWire();
     const connected = new Promise((resolve) => onSocketEvent('ready', resolve));
@@ -72,11 +72,11 @@ describe('refreshing', () => {
   });
 
   test('the location task shares that refresh too, and its ping arrives', async () => {
-    const [client, trucker] = [await server.newClient(), await server.newTrucker()];
+    const [client, trucker] = [await server.market.client(), await server.market.trucker()];
     const order = await placeOrder(server, client, await addProduct(server));
-    await acceptBid(client, await placeBid(trucker, order, 35_000));
-    await pay(client, order);
-    for (const step of ['loaded', 'depart']) await trucker.post(`/orders/${order.id}/steps`, { step });
+    await server.market.accept(client, await server.market.bid(trucker, order));
+    await server.market.pay(client, order);
+    for (const step of ['loaded', 'depart']) await server.market.step(trucker, order, step);
     await signInAs(withRefusedToken(trucker));
     addTrip(order.id);
     const requests = onTheWire();
@@ -92,7 +92,7 @@ describe('refreshing', () => {
     ['a lost reply', lostReply, 'unreachable'],
     ['a 502', badGateway, 'unavailable'],
   ])('%s signs nobody out', async (_, fail, reason) => {
-    const client = await server.newClient();
+    const client = await server.market.client();
     await signInAs(withRefusedToken(client));
     onTheWire((request) =>
       request.url === '/auth/refresh' ? deliver(request).then(fail) : deliver(request),
@@ -104,7 +104,7 @@ describe('refreshing', () => {
   });
 
   test('a session revoked elsewhere leads to Welcome and leaves nothing on the phone', async () => {
-    const client = await server.newClient({ name: 'Revoked Person' });
+    const client = await server.market.client({ name: 'Revoked Person' });
     await openApp('/profile', client);
     await waitFor(async () => expect(await storedOnPhone()).toContain('Revoked Person'));
 
@@ -117,8 +117,8 @@ describe('refreshing', () => {
 describe('a shared phone', () => {
   test('keeps, shows and sends nothing of the last person', async () => {
     const useQueue = createSessionStore('queue', { unsent: [] });
-    const first = await server.newClient({ name: 'First Person' });
-    const second = await server.newClient({ name: 'Second Person' });
+    const first = await server.market.client({ name: 'First Person' });
+    const second = await server.market.client({ name: 'Second Person' });
     const socket = fakeSocket();
     await openApp('/profile', first);
     await screen.findByText('First Person');
@@ -151,7 +151,7 @@ describe('a shared phone', () => {
   });
 
   test('signing out with no signal holds, and reaches the server later', async () => {
-    const client = await server.newClient();
+    const client = await server.market.client();
     await signInAs(client);
     setOnline(false);
     await signOut();
@@ -167,8 +167,8 @@ describe('a shared phone', () => {
 
 describe('with no signal', () => {
   test('a list still shows three days after a refetch failed', async () => {
-    const client = await server.newClient();
-    await placeBid(server.trucker, await placeOrder(server, client, await addProduct(server)));
+    const client = await server.market.client();
+    await server.market.bid(server.trucker, await placeOrder(server, client, await addProduct(server)));
     const socket = fakeSocket();
     await openApp('/notifications', client);
     await screen.findByText(/New bid of/);
@@ -197,7 +197,7 @@ describe('with no signal', () => {
 });
 
 test('the socket signs in by its first frame, reconnects and catches up', async () => {
-  const client = await server.newClient({ name: 'Old Name' });
+  const client = await server.market.client({ name: 'Old Name' });
   const socket = fakeSocket();
   await openApp('/profile', client);
   await screen.findByText('Old Name');

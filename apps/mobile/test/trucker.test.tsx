@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { phoneIn } from '@/screens/delivery/phone-links';
 import { lengthChoices, startChoices, suggestSlot } from '@/screens/jobs/slot-choices';
 import { currentAddress, openApp } from './support/app';
-import { acceptBid, addProduct, pay, placeBid, placeOrder } from './support/orders';
+import { addProduct, placeOrder } from './support/orders';
 import { standIn } from './support/server';
 
 const server = standIn();
@@ -14,7 +14,7 @@ describe('screens', () => {
   beforeAll(async () => (product = await addProduct(server)));
 
   test('the board says why it is closed', async () => {
-    const trucker = await server.newTrucker({ approval: 'pending' });
+    const trucker = await server.market.trucker({ approval: 'pending' });
     await openApp('/jobs', trucker);
     await screen.findByText('Awaiting approval.');
 
@@ -28,7 +28,7 @@ describe('screens', () => {
   });
 
   test('a trucker bids from the board, and sees the bid lose', async () => {
-    const trucker = await server.newTrucker();
+    const trucker = await server.market.trucker();
     const order = await placeOrder(server, server.client, product, { quantity: 3000 });
     await openApp('/jobs', trucker);
     fireEvent.press(await screen.findByText('3,000 × Red facing brick'));
@@ -44,7 +44,7 @@ describe('screens', () => {
       slot_start: `${order.wanted_date}T08:00:00.000Z`,
     });
 
-    await acceptBid(server.client, await placeBid(server.trucker, order));
+    await server.market.accept(server.client, await server.market.bid(server.trucker, order));
     await screen.findByText('The client chose another bid.');
     expect(screen.queryByRole('button', { name: 'Edit bid' })).toBeNull();
     screen.unmount();
@@ -53,15 +53,15 @@ describe('screens', () => {
   });
 
   test('the schedule follows a job from awaiting payment to the past', async () => {
-    const trucker = await server.newTrucker();
+    const trucker = await server.market.trucker();
     const order = await placeOrder(server, server.client, product);
-    await acceptBid(server.client, await placeBid(trucker, order));
+    await server.market.accept(server.client, await server.market.bid(trucker, order));
     await openApp('/schedule', trucker);
     await screen.findByText('Awaiting payment');
 
-    await pay(server.client, order);
+    await server.market.pay(server.client, order);
     await screen.findByText('Confirmed');
-    await trucker.post(`/orders/${order.id}/steps`, { step: 'loaded' });
+    await server.market.step(trucker, order, 'loaded');
     await server.client.post(`/orders/${order.id}/cancel`, {});
     await screen.findByText('No jobs booked');
 

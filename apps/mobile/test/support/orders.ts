@@ -20,15 +20,3 @@ export async function placeOrder({ market }, client, product, changes = {}) {
     ...changes,
   });
 }
-
-export const placeBid = (trucker, order, fee_minor = 35_000) =>
-  trucker.put(`/orders/${order.id}/bid`, {
-    fee_minor,
-    slot_start: `${order.wanted_date}T08:00:00Z`,
-    slot_end: `${order.wanted_date}T12:00:00Z`,
-  });
-
-export const acceptBid = (client, { id, order_id, fee_minor, slot_start, slot_end }) =>
-  client.post(`/orders/${order_id}/accept`, { bid_id: id, fee_minor, slot_start, slot_end });
-
-export const pay = (client, order) => client.post(`/orders/${order.id}/payments`, { method: 'test_success' });

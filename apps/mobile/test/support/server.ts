@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
 import { Person } from '../../../server/test/support/api';
 import { Market } from '../../../server/test/support/market';
@@ -32,9 +33,6 @@ export function standIn({ blank = false } = {}) {
     client: undefined,
     trucker: undefined,
     operator: undefined,
-    newcomer: () => server.market.newcomer(),
-    newClient: (fields?) => server.market.client(fields),
-    newTrucker: (fields?) => server.market.trucker(fields),
   };
 
   beforeAll(async () => {
@@ -48,7 +46,8 @@ export function standIn({ blank = false } = {}) {
     }
     if (!blank) await server.operator.patch('/operator/market', { currency: 'USD' });
   }, 120_000);
-  afterAll(() => void child.kill());
+  // Its pipes and connections would keep Jest's worker alive through a gentle stop.
+  afterAll(() => Promise.all([once(child, 'close'), child.kill('SIGKILL')]));
 
   return server;
 }
