@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { DAY, HOUR } from '@brickbid/domain/time';
+import { button, setOffline } from './support/controls';
 import { allowConsoleError, expect, expectSoundScreen, test } from './support/test';
 
 const composer = (page) => page.getByRole('textbox', { name: 'Message' });
 
 async function write(page, text) {
   await composer(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await button(page, 'Send').click();
 }
 
 const messagesPath = (order, trucker) => `/orders/${order.id}/threads/${trucker.id}/messages`;
@@ -18,18 +20,18 @@ test('acceptance check 12: a message written offline sends on reconnect', async 
   await phone.getByRole('link', { name: 'Chat with Sample Trucker' }).click();
   await expect(phone.getByText('No messages yet')).toBeVisible();
 
-  await phone.context().setOffline(true);
+  await setOffline(phone, true);
   await write(phone, 'Use the <b>north</b> gate');
   await expect(phone.getByText("You're offline. Messages will send")).toBeVisible();
   await expect(phone.getByTestId('message')).toContainText('Waiting to send');
   await expectSoundScreen(phone, 'chat-offline');
   expect(await bodiesOf(trucker, messagesPath(order, trucker))).toEqual([]);
 
-  await phone.context().setOffline(false);
+  await setOffline(phone, false);
   await expect(cab.getByTestId('message')).toContainText('Use the <b>north</b> gate');
   await expect(phone.getByTestId('message')).toContainText('Sent');
 
-  await phone.getByRole('button', { name: 'Back' }).click();
+  await button(phone, 'Back').click();
   await composer(cab).fill('Will do. Is there room to turn a flatbed round, or should I reverse in?');
   await composer(cab).press('Enter');
   await phone.getByRole('link', { name: /1 unread/ }).click();
@@ -49,7 +51,7 @@ test('queued messages outlast a restart and a lost reply, and arrive once, in or
   allowConsoleError(phone, /ERR_FAILED/);
   await expect(phone.getByText('No messages yet')).toBeVisible();
 
-  await context.setOffline(true);
+  await setOffline(phone, true);
   await write(phone, 'First');
   await write(phone, 'Second');
   await expect(phone.getByText('Waiting to send')).toHaveCount(2);
@@ -77,21 +79,36 @@ test("a bidder's thread pages back, then closes and keeps what it refused", asyn
   const cab = await openAs(rival, `/chat/${order.id}/${rival.id}`);
   await expect(cab.getByText('Question 52.')).toBeInViewport();
   await expect(cab.getByRole('heading', { name: 'Client', exact: true })).toBeVisible();
-  await cab.getByRole('button', { name: 'Show earlier messages' }).click();
+  await button(cab, 'Show earlier messages').click();
   await expect(cab.getByText('Question 1.')).toBeAttached();
 
-  await cab.context().setOffline(true);
+  await setOffline(cab, true);
   await write(cab, 'Is there a forklift?');
   await expect(cab.getByText('Is there a forklift?')).toBeInViewport();
   await market.accept(client, bid);
-  await cab.context().setOffline(false);
+  await setOffline(cab, false);
 
   await expect(cab.getByText('Not sent. Another bid was accepted.')).toBeVisible();
   await expect(cab.getByText('This chat is read-only')).toBeVisible();
   await expect(composer(cab)).toBeHidden();
   await expectSoundScreen(cab, 'chat-closed');
-  await cab.getByRole('button', { name: 'Remove' }).click();
+  await button(cab, 'Remove').click();
   await expect(cab.getByText('Is there a forklift?')).toBeHidden();
+});
+
+test('a chat closes 7 days after delivery, and can still be read', async ({ market, openAs }) => {
+  const { client, trucker, order } = await market.orderAt('delivered');
+  await market.advance(7 * DAY - HOUR);
+  const phone = await openAs(client, `/chat/${order.id}/${trucker.id}`);
+  await write(phone, 'Thanks again');
+  await expect(phone.getByTestId('message')).toContainText('Sent');
+
+  await market.advance(HOUR);
+  await phone.reload();
+  await expect(phone.getByText('Chat closes 7 days after delivery.')).toBeVisible();
+  await expect(composer(phone)).toBeHidden();
+  await expect(phone.getByTestId('message')).toContainText('Thanks again');
+  await expectSoundScreen(phone, 'chat-over');
 });
 
 test("two offline tabs keep each other's waiting messages", async ({ market, openAs }) => {
@@ -103,7 +120,7 @@ test("two offline tabs keep each other's waiting messages", async ({ market, ope
   await second.goto(chat);
   for (const tab of [first, second]) await expect(tab.getByText('No messages yet')).toBeVisible();
 
-  await browser.setOffline(true);
+  await setOffline(first, true);
   await write(first, 'From the first tab');
   await expect(second.getByTestId('message')).toHaveCount(1);
   await write(second, 'From the second tab');

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
+import { button, setOffline } from './support/controls';
 import { allowConsoleError, expect, expectSoundScreen, test } from './support/test';
 
 const NOW = '2031-03-03T09:00:00.000Z';
 const OUT_OF_RANGE = '53.48, -2.24';
 const MAP_FIELD = 'Find a town or paste coordinates';
 
-const askForBids = (page: Page) => page.getByRole('button', { name: 'Ask for bids' });
+const askForBids = (page: Page) => button(page, 'Ask for bids');
 
 async function fillSite(page: Page, address = '12 Sample Street') {
   await page.getByLabel(MAP_FIELD).fill(OUT_OF_RANGE);
@@ -44,7 +45,7 @@ test('checkout prices the order, keeps its draft and asks again when the price o
   await expect(main).toContainText('Nothing is charged yet');
   await askForBids(page).click();
   await expect(page.getByText('Check the point on the map, address, delivery date.')).toBeVisible();
-  await expect(page.getByLabel('Address', { exact: true })).toBeFocused();
+  await expect(page.getByText('Choose the site on the map')).toBeInViewport();
 
   await page.getByLabel('Quantity', { exact: true }).fill('2 000');
   await fillSite(page);
@@ -53,7 +54,7 @@ test('checkout prices the order, keeps its draft and asks again when the price o
   await expect(page.getByText('No truckers nearby yet.')).toBeVisible();
 
   await test.step("only the market's dates are offered, though it is still 2 March on this phone", async () => {
-    await page.getByRole('button', { name: 'Another date' }).click();
+    await button(page, 'Another date').click();
     const days = page.getByRole('dialog').getByRole('button', { name: /\d/ });
     await expect(days).toHaveCount(90);
     await expect(days.first()).toHaveAccessibleName(/Tue,? 4 Mar/);
@@ -64,10 +65,10 @@ test('checkout prices the order, keeps its draft and asks again when the price o
   });
 
   await test.step('the draft outlasts a lost connection and a restart', async () => {
-    await page.context().setOffline(true);
+    await setOffline(page, true);
     await askForBids(page).click();
     await expect(page.getByRole('alert').filter({ hasText: "You're offline" })).toBeVisible();
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await page.reload();
     await expect(page.getByLabel('Job reference')).toHaveValue('Plot 7');
     await expect(main).toContainText(/2,000 × £0.85\s*£1,700.00/);
@@ -81,10 +82,10 @@ test('checkout prices the order, keeps its draft and asks again when the price o
   await expectSoundScreen(page, 'checkout-price-changed');
 
   await market.operator.post(`/operator/products/${product.id}/stock`, { delta: -8500 });
-  await dialog.getByRole('button', { name: 'Order at this price' }).click();
+  await button(dialog, 'Order at this price').click();
   await expect(dialog).toContainText('There were 10,000 in stock and there are now 1,500.');
   expect(await client.all('/orders')).toEqual([]);
-  await dialog.getByRole('button', { name: 'Order 1,500' }).click();
+  await button(dialog, 'Order 1,500').click();
 
   await expect(page.getByTestId('timeline')).toContainText('Awaiting bids');
   await expect(page.getByText('No truckers nearby yet.')).toBeVisible();
@@ -111,6 +112,7 @@ test('a lost reply, a restart, an edit or a double tap makes one order', async (
   await loseNextReply(page);
   await askForBids(page).click();
   await expect(noAnswer).toBeVisible();
+  await expectSoundScreen(page, 'checkout-unanswered');
   await page.reload();
   await askForBids(page).click();
   await expect(page.getByTestId('timeline')).toBeVisible();
@@ -132,4 +134,28 @@ test('a lost reply, a restart, an edit or a double tap makes one order', async (
   await askForBids(page).evaluate((button: HTMLElement) => [button.click(), button.click()]);
   await expect(page.getByTestId('timeline')).toBeVisible();
   expect((await client.all('/orders')).map((order) => order.quantity)).toEqual([3000, 1000, 1000]);
+});
+
+test('checkout brings towns and faults into view, and says that a town is only roughly the site', async ({
+  market,
+  openAs,
+}) => {
+  const product = await market.product();
+  const page = await openAs(await market.client(), `/checkout?product=${product.id}&quantity=1000`, {
+    viewport: { width: 320, height: 640 },
+  });
+  const roughly = page.getByText('That is the town’s centre');
+
+  await page.getByLabel(MAP_FIELD).fill('Bedford');
+  await expect(page.getByRole('button', { name: /^Bedford/ }).nth(2)).toBeInViewport({ ratio: 1 });
+  await page.getByLabel(MAP_FIELD).press('Enter');
+  await expect(roughly).toBeVisible();
+  await page.getByLabel(MAP_FIELD).fill('52.14, -0.47');
+  await expect(roughly).toBeHidden();
+
+  await askForBids(page).click();
+  await expect(page.getByLabel('Address', { exact: true })).toBeFocused();
+  await page.keyboard.insertText('12 Sample Street');
+  await askForBids(page).click();
+  await expect(page.getByRole('radiogroup', { name: 'Delivery date' })).toBeInViewport({ ratio: 1 });
 });

@@ -1,10 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import { button } from './support/controls';
 import { expect, expectSoundScreen, test } from './support/test';
 
 /** The simulated trucker takes about half a minute to load and leave. */
 const TIME_TO_DEPART = 60_000;
-
-const button = (within: Page | Locator, name: string | RegExp) => within.getByRole('button', { name });
 
 test.use({ command: 'demo', deviceScaleFactor: 2 });
 

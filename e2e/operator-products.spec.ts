@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { photo, stockBricks } from './support/bricks';
+import { button, setOffline } from './support/controls';
 import { expect, expectSoundScreen, test } from './support/test';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function fill(page: Page, values: Record<string, string>) {
   for (const [name, value] of Object.entries(values))
@@ -51,10 +50,10 @@ test("acceptance check 2: an operator's new product appears in the catalogue", a
   await addPictures(page, await photo('black'), await photo('white'), Buffer.from('not a picture'));
   await button(page, 'Move picture 2 up').click();
 
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await button(page, 'Save product').click();
   await expect(page.getByRole('alert')).toContainText("You're offline");
-  await page.context().setOffline(false);
+  await setOffline(page, false);
   await button(page, 'Save product').click();
   await expect(page.getByRole('alert')).toContainText("Picture 3: That file can't be read.");
   await expectSoundScreen(page, 'product-form-pictures');

@@ -1,3 +1,4 @@
+import { button } from './support/controls';
 import { allowConsoleError, expect, expectSoundScreen, test } from './support/test';
 
 const DESK = { viewport: { width: 1280, height: 800 } };
@@ -11,19 +12,19 @@ test("the market starts from the device's settings, and a product fixes its curr
     locale: 'de-DE',
     timezoneId: 'Europe/Berlin',
   });
-  await expect(desk.getByRole('button', { name: 'Time zone: Europe/Berlin' })).toBeVisible();
+  await expect(button(desk, 'Time zone: Europe/Berlin')).toBeVisible();
   await desk.getByLabel('Yard address').fill('Ziegelweg 1');
-  await desk.getByRole('button', { name: 'Save and add products' }).click();
+  await button(desk, 'Save and add products').click();
   await expect(desk.getByText('Choose the currency that prices are in')).toBeVisible();
   await expect(desk.getByText('Choose the yard on the map')).toBeVisible();
 
-  await desk.getByRole('button', { name: 'Currency: Choose' }).click();
+  await button(desk, 'Currency: Choose').click();
   await desk.getByRole('searchbox', { name: 'Search' }).fill('euro');
   await desk.getByRole('radio', { name: 'EUR · Euro' }).click();
   await desk.getByLabel('Find a town or paste coordinates').fill('52.5, 13.4');
   await expect(desk.getByText('12.500,00 €')).toBeVisible();
   await expectSoundScreen(desk, 'market');
-  await desk.getByRole('button', { name: 'Save and add products' }).click();
+  await button(desk, 'Save and add products').click();
   await expect(desk).toHaveURL('/operator/products');
   expect(await blankMarket.anyone.get('/market')).toMatchObject({
     ...{ currency: 'EUR', time_zone: 'Europe/Berlin', locale: 'de-DE' },
@@ -32,13 +33,13 @@ test("the market starts from the device's settings, and a product fixes its curr
 
   await blankMarket.product();
   await desk.goto('/operator/market');
-  await expect(desk.getByRole('button', { name: 'Currency: EUR · Euro' })).toBeDisabled();
-  await desk.getByRole('button', { name: 'Remove the yard' }).click();
+  await expect(button(desk, 'Currency: EUR · Euro')).toBeDisabled();
+  await button(desk, 'Remove the yard').click();
   await desk.getByLabel('Locale').fill('nonsense!');
-  await desk.getByRole('button', { name: 'Save', exact: true }).click();
+  await button(desk, 'Save').click();
   await expect(desk.getByText('Use a language and region, such as en-GB.')).toBeVisible();
   await desk.getByLabel('Locale').fill(' en_ie ');
-  await desk.getByRole('button', { name: 'Save', exact: true }).click();
+  await button(desk, 'Save').click();
   await expect(desk).toHaveURL('/profile');
   expect(await blankMarket.anyone.get('/market')).toMatchObject({ locale: 'en-IE', yard: null });
 });
@@ -51,25 +52,25 @@ test('the operator rejects and approves a trucker, and issues a reset code', asy
   await expect(desk.getByText('AB12 CDE')).toBeVisible();
   await expectSoundScreen(desk, 'truckers');
 
-  await desk.getByRole('button', { name: `Reject ${name}` }).click();
-  await desk.getByRole('button', { name: 'Reject', exact: true }).click();
+  await button(desk, `Reject ${name}`).click();
+  await button(desk, 'Reject').click();
   await expect(desk.getByText('Reason is required')).toBeVisible();
   await desk.getByLabel('Reason').fill('The plate is not registered.');
-  await desk.getByRole('button', { name: 'Reject', exact: true }).click();
+  await button(desk, 'Reject').click();
   await expect(desk.getByText('Nobody is waiting')).toBeVisible();
   await expect(cab.getByText('The plate is not registered.')).toBeVisible();
 
   await desk.getByRole('tab', { name: 'Rejected' }).click();
-  await desk.getByRole('button', { name: `Approve ${name}` }).click();
+  await button(desk, `Approve ${name}`).click();
   await expect(desk.getByText('No rejected truckers')).toBeVisible();
   expect((await trucker.get('/me')).trucker.approval).toBe('approved');
 
   await desk.goto('/operator/password-reset');
   await desk.getByLabel("The account's email").fill('nobody@example.com');
-  await desk.getByRole('button', { name: 'Issue a code' }).click();
+  await button(desk, 'Issue a code').click();
   await expect(desk.getByText('No account has this email.')).toBeVisible();
   await desk.getByLabel("The account's email").fill(` ${trucker.email.toUpperCase()} `);
-  await desk.getByRole('button', { name: 'Issue a code' }).click();
+  await button(desk, 'Issue a code').click();
   const code = await desk.getByTestId('reset-code').textContent();
   await expectSoundScreen(desk, 'reset-code');
   const reset = { email: trucker.email, code, password: 'a new password' };
@@ -100,10 +101,10 @@ test('the operator finds an order, refunds once despite a lost reply, and cancel
   const loseReply = (route) => route.fetch().then(() => route.abort());
   await desk.route('**/refunds', loseReply, { times: 1 });
   const refund = async () => {
-    await desk.getByRole('button', { name: 'Refund', exact: true }).click();
+    await button(desk, 'Refund').click();
     await desk.getByLabel('Amount').fill('19,99');
     await desk.getByLabel('Reason').fill('Goodwill');
-    await desk.getByRole('button', { name: 'Send refund' }).click();
+    await button(desk, 'Send refund').click();
   };
   await refund();
   await expect(desk.getByText("Can't reach BrickBid")).toBeVisible();
@@ -113,12 +114,12 @@ test('the operator finds an order, refunds once despite a lost reply, and cancel
   expect((await client.get(`/orders/${order.id}`)).refunded_minor).toBe(1999);
   await expectSoundScreen(desk, 'operator-order');
 
-  await desk.getByRole('button', { name: 'Force cancel' }).click();
+  await button(desk, 'Force cancel').click();
   await expect(desk.getByRole('dialog')).toContainText('£1,180.01');
   await desk.getByLabel('Reason').fill('The yard is flooded.');
   await expectSoundScreen(desk, 'force-cancel');
-  await desk.getByRole('button', { name: 'Cancel order' }).click();
-  await expect(desk.getByRole('button', { name: 'Force cancel' })).toBeHidden();
+  await button(desk, 'Cancel order').click();
+  await expect(button(desk, 'Force cancel')).toBeHidden();
   await expect(phone.getByText('The yard is flooded.').first()).toBeVisible();
   expect(await client.get(`/orders/${order.id}`)).toMatchObject({
     status: 'cancelled',

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { button } from './support/controls';
 import { allowConsoleError, expect, expectSoundScreen, test } from './support/test';
 
 const HOUR = 3_600_000;
 const FAILED = 'Payment failed – try again';
 
-const button = (within: Page | Locator, name: string | RegExp) => within.getByRole('button', { name });
 const timeline = (page: Page) => page.getByTestId('timeline');
 
 test('acceptance check 5: the lower bid is listed first, and accepting it marks the other lost', async ({
@@ -96,7 +96,7 @@ test('acceptance check 6: a declined or slow payment fails, and the order stays 
 
   await sheet.getByRole('radio', { name: 'Slow' }).click();
   await button(sheet, 'Pay £1,200.00').click();
-  await expect(button(sheet, 'Paying')).toHaveAttribute('aria-busy', 'true');
+  await expect(button(sheet, 'Paying £1,200.00')).toHaveAttribute('aria-busy', 'true');
   await expect(sheet.getByText(FAILED)).toBeHidden();
   await expect.poll(async () => (await read()).payments.at(-1).status).toBe('pending');
   await market.advance(11_000);
@@ -170,7 +170,7 @@ test('acceptance check 7: paying confirms the order at subtotal plus fee and tak
   }
   async function press(control: Locator) {
     await tabTo(control);
-    await page.keyboard.press('Enter');
+    await control.press('Enter');
   }
   async function type(control: Locator, text: string) {
     await tabTo(control);
@@ -224,7 +224,8 @@ test('acceptance check 11: an order with no bids expires and its client is told;
   await page.goto('/notifications');
   await expect(page.getByText(`Your order ${order.reference} has expired`)).toBeVisible();
   await page.getByRole('tab', { name: 'My orders' }).click();
-  await page.getByRole('tab', { name: 'Past' }).click();
+  await expect(page.getByText('No active orders.')).toBeVisible();
+  await button(page, 'See past orders').click();
   const rows = page.getByRole('link', { name: /Expired/ });
   await expect(rows).toHaveCount(2);
   await expectSoundScreen(page, 'orders-past');

@@ -87,6 +87,8 @@ test('a client downloads their data, asks, finishes their order and is erased', 
   await expect.poll(() => stored(phone)).not.toContain(client.id);
   await expect(truckersPhone.getByText('Deleted user').first()).toBeVisible();
   await expect.poll(() => stored(truckersPhone)).not.toMatch(traces);
+  await truckersPhone.goto('/bids');
+  await expect(truckersPhone.getByText(`Job ${order.reference}`)).toBeVisible();
 });
 
 test('a phone that was offline at the erasure wipes itself at its next contact', async ({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { button, setOffline } from './support/controls';
 import { addressOf, SCREENS, setScene, VISITORS, type AppScreen } from './support/screens';
 import { allowConsoleError, expect, expectSoundScreen, test } from './support/test';
 
@@ -64,6 +65,23 @@ for (const visitor of VISITORS) {
     }
   });
 
+  if (visitor !== 'guest') {
+    test(`with no signal, every screen of the ${visitor}'s opens and says so`, async ({ market, openAs }) => {
+      const scene = await setScene(market);
+      const page = await openAs(scene.people[visitor], '/profile/deletion', { serviceWorkers: 'allow' });
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await page.waitForFunction(() => JSON.stringify(localStorage).includes('due_at'));
+      await setOffline(page, true);
+
+      for (const screen of SCREENS[visitor]) {
+        await page.goto(addressOf(screen, scene));
+        const notSaved = page.getByRole('main').getByText("You're offline");
+        await expect(page.getByText(screen.shows).or(notSaved).first(), screen.route).toBeVisible();
+        await expect(page.getByTestId('offline-strip'), screen.route).toBeVisible();
+      }
+    });
+  }
+
   for (const [outage, { answer, message }] of Object.entries(OUTAGES)) {
     test(`with the server ${outage}, every screen of the ${visitor}'s says so and offers a way on`, async ({
       market,
@@ -88,7 +106,7 @@ for (const visitor of VISITORS) {
           const alert = await expectAlert(page, message);
           const typed = screen.steps?.findLast((step) => Array.isArray(step));
           if (typed) await expect(page.getByLabel(typed[0], { exact: true })).toHaveValue(typed[1]);
-          if (!screen.steps) await expect(alert.getByRole('button', { name: 'Try again' })).toBeEnabled();
+          if (!screen.steps) await expect(button(alert, 'Try again')).toBeEnabled();
         });
       }
     });
@@ -113,14 +131,14 @@ test('the app waits out a server that is down at its start, and a screen one tha
   await expectAlert(page, OUTAGES.failing.message);
   await expectSoundScreen(page, 'not-connected');
   await page.unroute('**/api/**');
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await button(page, 'Try again').click();
   await expect(page.getByRole('tab', { name: 'My orders' })).toBeVisible();
 
   await page.goto('/orders');
   await expect(page.getByText('No orders yet')).toBeVisible();
-  await page.context().setOffline(true);
-  await page.getByRole('tab', { name: 'Past' }).click();
+  await setOffline(page, true);
+  await page.getByRole('searchbox').fill('plot 7');
   await expectAlert(page, "You're offline");
-  await page.context().setOffline(false);
+  await setOffline(page, false);
   await expect(page.getByRole('alert')).toBeHidden();
 });

@@ -1,10 +1,10 @@
+import { button, setOffline } from './support/controls';
 import { expect, expectSoundScreen, test } from './support/test';
 
 const KM_PER_DEGREE = 111.195;
 const SITE = { site_lat: 51.5432, site_lng: -0.1234 };
 const northOfSite = (km) => ({ base_lat: SITE.site_lat + km / KM_PER_DEGREE, base_lng: SITE.site_lng });
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function choose(page, field, option) {
@@ -113,10 +113,10 @@ test("a trucker in another zone bids around a booked job on the day the market's
   await choose(phone, 'Length', '2 h, until 03:30');
   await phone.getByLabel('Note (optional)').fill('Crane on board');
 
-  await phone.context().setOffline(true);
+  await setOffline(phone, true);
   await button(phone, 'Submit bid').click();
   await expect(phone.getByRole('alert').getByText("You're offline")).toBeVisible();
-  await phone.context().setOffline(false);
+  await setOffline(phone, false);
   await expect(phone.getByTestId('offline-strip')).toBeHidden();
   await button(phone, 'Submit bid').click();
   await expect(phone.getByText('Your bid is in')).toBeVisible();

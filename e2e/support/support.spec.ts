@@ -13,6 +13,11 @@ test('a screen is faulted for a nameless control and for text that is cut off', 
   expect(await findFaults(page)).toEqual([expect.stringMatching(/^button-name/), 'Cut off: Wide']);
 });
 
+test('a screen is faulted for a button that no scrolling reaches', async ({ page }) => {
+  await page.setContent(pageWith('<button style="position: fixed; top: 2000px">Low</button>'));
+  expect(await findFaults(page)).toEqual(['Cut off: Low']);
+});
+
 test('a window is faulted for a console error and for a request to another host', async ({
   browser,
   server,

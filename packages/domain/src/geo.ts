@@ -109,3 +109,10 @@ export function parseCoordinates(typed: string): Point | null {
   const point = { lat: toDegrees(parts.slice(1, 5)), lng: toDegrees(parts.slice(5, 9)) };
   return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
 }
+
+/** Null once the client's data is erased. */
+export const knownSite = ({
+  site_lat: lat,
+  site_lng: lng,
+}: Record<'site_lat' | 'site_lng', number | null>): Point | null =>
+  lat === null || lng === null ? null : { lat, lng };

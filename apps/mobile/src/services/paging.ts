@@ -1,6 +1,7 @@
 import type { Page } from '@brickbid/domain/contract';
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { api } from './api';
+import { useOnline } from './connection';
 
 interface PagingOptions {
   enabled?: boolean;
@@ -18,6 +19,8 @@ export function usePagedQuery<Item>(
   params?: object,
   { persist, keepPrevious, ...options }: PagingOptions = {},
 ) {
+  // Offline, the last rows would stay for good, and pass for the answer.
+  const online = useOnline();
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => api.get<Page<Item>>(path, { ...params, cursor: pageParam }),
@@ -25,6 +28,6 @@ export function usePagedQuery<Item>(
     getNextPageParam: (page) => page.next_cursor,
     ...options,
     meta: { persist },
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious && online ? keepPreviousData : undefined,
   });
 }

@@ -14,6 +14,8 @@ export const fontSize = { caption: 12, small: 14, body: 16, heading: 20, title: 
 
 export const lineHeight = { caption: 16, small: 20, body: 22, heading: 26, title: 30 };
 
+export const BAR_TEXT_GROWTH = 1.4;
+
 export type ColorName = keyof typeof colors;
 
 /** A text colour with the tint that it stays readable on. */

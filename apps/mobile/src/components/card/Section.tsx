@@ -18,7 +18,13 @@ export function Section({ title, right, rows, plain, children }: SectionProps) {
   const Holder = rows ? RowGroup : Card;
   return (
     <YStack gap="$sm">
-      <XStack alignItems="center" justifyContent="space-between" gap="$sm" paddingHorizontal="$xs">
+      <XStack
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        gap="$sm"
+        paddingHorizontal="$xs"
+      >
         <Muted render="h2" role="heading">
           {title}
         </Muted>

@@ -1,5 +1,7 @@
 import { View } from '@tamagui/core';
 
+import { growsLess } from '@/styles/fonts';
+
 import { Caption } from '../text/Text';
 
 const MOST_SHOWN = 99;
@@ -15,7 +17,7 @@ export function Badge({ count }: { count: number }) {
       borderRadius="$pill"
       backgroundColor="$accent"
     >
-      <Caption bold color="$ink" textAlign="center">
+      <Caption {...growsLess('caption')} bold color="$ink" textAlign="center">
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Caption>
     </View>

@@ -23,6 +23,7 @@ export function Checkbox({ label, hideLabel, checked, onChange }: CheckboxProps)
       gap="$md"
       minHeight="$target"
       minWidth="$target"
+      maxWidth="100%"
       borderRadius="$control"
       onPress={() => onChange(!checked)}
     >

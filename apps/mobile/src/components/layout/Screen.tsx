@@ -1,6 +1,6 @@
 import { View } from '@tamagui/core';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size } from '@/styles/tokens';
@@ -19,6 +19,8 @@ interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   wide?: boolean;
   /** False when the content scrolls by itself, as a list does. */
   scroll?: boolean;
+  /** A change of it returns to the top, where the news is. */
+  stage?: string | null;
   footer?: ReactNode;
   floating?: ReactNode;
 }
@@ -28,6 +30,7 @@ export function Screen({
   bare,
   wide,
   scroll = true,
+  stage,
   footer,
   floating,
   children,
@@ -55,7 +58,7 @@ export function Screen({
           {!bare && <ScreenHeader {...header} />}
           <View flex={1} backgroundColor={bare ? '$card' : '$page'} paddingBottom={footer ? 0 : bottomInset}>
             {scroll ? (
-              <ScrollArea contentContainerStyle={{ flexGrow: 1 }}>
+              <ScrollArea stage={stage} contentContainerStyle={{ flexGrow: 1 }}>
                 <Column flexGrow={1} gap="$lg" paddingTop="$lg" paddingBottom={floating ? 96 : '$xl'}>
                   {children}
                 </Column>
@@ -78,10 +81,13 @@ export function Screen({
             )}
           </View>
           {footer && (
-            <View borderTopWidth={1} borderColor="$line" paddingBottom={bottomInset}>
-              <Column gap="$sm" paddingVertical="$md">
-                {footer}
-              </Column>
+            // With large text, a foot that holds a notice can be taller than the window.
+            <View maxHeight="60%" borderTopWidth={1} borderColor="$line" paddingBottom={bottomInset}>
+              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                <Column gap="$sm" paddingVertical="$md">
+                  {footer}
+                </Column>
+              </ScrollView>
             </View>
           )}
         </View>

@@ -2,7 +2,7 @@ import { View } from '@tamagui/core';
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { scalable } from '@/styles/fonts';
+import { growsLess, scalable } from '@/styles/fonts';
 
 import { IconButton } from '../button/IconButton';
 import { Heading, Muted, Title } from '../text/Text';
@@ -39,10 +39,14 @@ export function ScreenHeader({ title, subtitle, back, right, toolbar }: ScreenHe
           )}
           <View flex={1} flexDirection="row" flexWrap="wrap" alignItems="center" gap="$xs">
             <View flexGrow={1} flexShrink={1} flexBasis={TITLE_ROOM}>
-              <Name render="h1" numberOfLines={2}>
+              <Name {...growsLess(back ? 'heading' : 'title')} render="h1" numberOfLines={2}>
                 {title}
               </Name>
-              {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
+              {subtitle ? (
+                <Muted {...growsLess('small')} numberOfLines={1}>
+                  {subtitle}
+                </Muted>
+              ) : null}
             </View>
             {right}
           </View>

@@ -1,13 +1,16 @@
 import type { Place } from '@brickbid/domain/contract';
 import { parseCoordinates, type Point } from '@brickbid/domain/geo';
 import { YStack } from '@tamagui/stacks';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 
 import { useMarket } from '@/services/market';
 import { useTownSearch } from '@/services/places';
+import { space } from '@/styles/tokens';
 
 import { Tappable } from '../button/Tappable';
 import { TextField } from '../input/TextField';
+import { useReveal } from '../layout/ScrollArea';
 import { Body, Caption } from '../text/Text';
 import { TOWNS_CREDIT } from './town-labels';
 
@@ -42,13 +45,19 @@ function Suggestion({ town, onPress }: { town: Place; onPress: () => void }) {
 }
 
 /** Coordinates are taken as they are typed. A town is taken from the suggestions, or the first by Enter. */
-export function PlaceField({ onPick }: { onPick: (point: Point) => void }) {
+export function PlaceField({ onPick }: { onPick: (point: Point, isTown?: boolean) => void }) {
   const [text, setText] = useState('');
   const [isSettled, setIsSettled] = useState(true);
   const [hasLeft, setHasLeft] = useState(false);
   const name = !isSettled && NAME.test(text.trim()) ? text.trim() : '';
   const search = useTownSearch(name, useMarket().yard);
   const towns = (name && search.data) || [];
+
+  // The field is often the last thing above the foot or the keyboard.
+  const [field, reveal] = useReveal();
+  useEffect(() => {
+    if (towns.length > 0) reveal();
+  }, [towns.length, reveal]);
 
   const type = (typed: string) => {
     const point = parseCoordinates(typed);
@@ -60,7 +69,7 @@ export function PlaceField({ onPick }: { onPick: (point: Point) => void }) {
   const choose = (town: Place) => {
     setText(nameOf(town));
     setIsSettled(true);
-    onPick({ lat: town.lat, lng: town.lng });
+    onPick({ lat: town.lat, lng: town.lng }, true);
   };
   const submit = async () => {
     setHasLeft(true);
@@ -79,7 +88,7 @@ export function PlaceField({ onPick }: { onPick: (point: Point) => void }) {
   };
 
   return (
-    <YStack gap="$xs">
+    <View ref={field} collapsable={false} style={{ gap: space.xs }}>
       <TextField
         label="Find a town or paste coordinates"
         value={text}
@@ -111,6 +120,6 @@ export function PlaceField({ onPick }: { onPick: (point: Point) => void }) {
           </Caption>
         </YStack>
       )}
-    </YStack>
+    </View>
   );
 }

@@ -25,6 +25,9 @@ const SAID_BY_ITS_SCREEN: NotificationKind[] = [
   'order_bid_accepted',
   'payment_succeeded',
   'payment_failed',
+  'order_loading',
+  'order_in_transit',
+  'order_delivered',
 ];
 
 /** Shows the newest notification for a moment, under the header and away from the buttons at the foot. */

@@ -5,6 +5,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '@/services/notifications';
 import { useSession } from '@/stores/session';
+import { growsLess } from '@/styles/fonts';
 import { Tappable } from '../button/Tappable';
 import { Badge } from '../feedback/Badge';
 import { Icon } from '../icon/Icon';
@@ -61,7 +62,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
                 size={24}
                 color={active ? 'brandText' : 'muted'}
               />
-              <Caption color={active ? '$brandText' : '$muted'}>{label}</Caption>
+              <Caption {...growsLess('caption')} color={active ? '$brandText' : '$muted'}>
+                {label}
+              </Caption>
               <View position="absolute" top={3} left="50%" marginLeft={3}>
                 <Badge count={count} />
               </View>

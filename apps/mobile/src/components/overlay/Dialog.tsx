@@ -8,7 +8,7 @@ import { Notice } from '../feedback/Notice';
 import { Body, Heading } from '../text/Text';
 import { Overlay } from './Overlay';
 
-interface DialogProps extends PropsWithChildren {
+export interface DialogProps extends PropsWithChildren {
   open: boolean;
   title: string;
   message?: string;

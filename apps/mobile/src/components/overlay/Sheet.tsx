@@ -1,6 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { growsLess } from '@/styles/fonts';
 import { size } from '@/styles/tokens';
 
 import { IconButton } from '../button/IconButton';
@@ -29,7 +30,9 @@ export function Sheet({ open, title, onClose, footer, wide, scroll = true, child
       onPressOutside={onClose}
     >
       <XStack alignItems="center" gap="$sm" paddingLeft="$lg" paddingRight="$sm" paddingVertical="$sm">
-        <Heading flex={1}>{title}</Heading>
+        <Heading {...growsLess('heading')} flex={1}>
+          {title}
+        </Heading>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </XStack>
       {scroll ? (

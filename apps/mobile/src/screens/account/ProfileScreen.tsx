@@ -1,35 +1,14 @@
-import { useState } from 'react';
-import { Button } from '@/components/button/Button';
 import { Section } from '@/components/card/Section';
 import { Screen } from '@/components/layout/Screen';
 import { ListRow } from '@/components/list/ListRow';
 import { Rating } from '@/components/media/Rating';
-import { Dialog } from '@/components/overlay/Dialog';
+import { AskFirstButton } from '@/components/overlay/AskFirstButton';
 import { useMarket } from '@/services/market';
 import { useMe } from '@/services/me';
 import { signOut } from '@/services/tokens';
 import { DemoRoles } from './DemoRoles';
 import { AccountNotices } from './profile/AccountNotices';
 import { IdentityCard } from './profile/IdentityCard';
-
-function SignOutButton() {
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button variant="outline" icon="log-out-outline" onPress={() => setAsking(true)}>
-        Sign out
-      </Button>
-      <Dialog
-        open={asking}
-        title="Sign out?"
-        message="Drafts and unsent messages will be removed from this device."
-        confirmLabel="Sign out"
-        onConfirm={signOut}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
-}
 
 export function ProfileScreen() {
   const me = useMe();
@@ -75,7 +54,15 @@ export function ProfileScreen() {
           href="/profile/deletion"
         />
       </Section>
-      <SignOutButton />
+      <AskFirstButton
+        label="Sign out"
+        variant="outline"
+        icon="log-out-outline"
+        title="Sign out?"
+        message="Drafts and unsent messages will be removed from this device."
+        confirmLabel="Sign out"
+        onConfirm={signOut}
+      />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Tappable } from '@/components/button/Tappable';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Body, Caption } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
+import { growsLess } from '@/styles/fonts';
 import { space } from '@/styles/tokens';
 import { monthsBetween, weekdayNames } from './months';
 
@@ -34,7 +35,9 @@ export function CalendarSheet({ earliest, latest, value, onChoose, onClose }: Ca
       pressStyle={{ backgroundColor: '$brand' }}
       onPress={() => onChoose(date)}
     >
-      <Body color={date === value ? '$card' : '$ink'}>{Number(date.slice(-2))}</Body>
+      <Body {...growsLess('body')} color={date === value ? '$card' : '$ink'}>
+        {Number(date.slice(-2))}
+      </Body>
     </Tappable>
   );
 
@@ -47,7 +50,13 @@ export function CalendarSheet({ earliest, latest, value, onChoose, onClose }: Ca
           <YStack marginHorizontal={-space.md}>
             <XStack aria-hidden paddingBottom="$xs">
               {weekdays.map((weekday) => (
-                <Caption key={weekday} flex={1} textAlign="center" numberOfLines={1}>
+                <Caption
+                  key={weekday}
+                  {...growsLess('caption')}
+                  flex={1}
+                  textAlign="center"
+                  numberOfLines={1}
+                >
                   {weekday}
                 </Caption>
               ))}

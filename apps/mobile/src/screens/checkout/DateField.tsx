@@ -3,6 +3,7 @@ import type { Quote } from '@brickbid/domain/contract';
 import { addDays, type LocalDate } from '@brickbid/domain/time';
 import { useState } from 'react';
 import { Section } from '@/components/card/Section';
+import { ShownIfRefused } from '@/components/form/ShownIfRefused';
 import { useFormField } from '@/components/form/useFormField';
 import { Chip } from '@/components/input/Chip';
 import { ChoiceChips } from '@/components/input/ChoiceChips';
@@ -35,14 +36,16 @@ export function DateField({ quote }: { quote: Quote }) {
 
   return (
     <Section title="Delivery date">
-      <ChoiceChips
-        label="Delivery date"
-        hideLabel
-        options={[...offered].map((date) => ({ value: date, label: formatDate(date, market) }))}
-        value={value}
-        onChange={onChange}
-        error={passed ?? error}
-      />
+      <ShownIfRefused error={error}>
+        <ChoiceChips
+          label="Delivery date"
+          hideLabel
+          options={[...offered].map((date) => ({ value: date, label: formatDate(date, market) }))}
+          value={value}
+          onChange={onChange}
+          error={passed ?? error}
+        />
+      </ShownIfRefused>
       <Chip icon="calendar-outline" alignSelf="flex-start" onPress={() => setIsOpen(true)}>
         Another date
       </Chip>

@@ -4,6 +4,7 @@ import { formatTonnes } from '@brickbid/domain/product-facts';
 import { useFormikContext } from 'formik';
 import { Card, Divider } from '@/components/card/Card';
 import { Notice } from '@/components/feedback/Notice';
+import { ShownIfRefused } from '@/components/form/ShownIfRefused';
 import { useFormField } from '@/components/form/useFormField';
 import { BrickSummary } from '@/components/order/BrickSummary';
 import { bricksLine, DELIVERY_TO_COME } from '@/components/order/money-lines';
@@ -21,12 +22,14 @@ export function QuoteCard({ product, quote }: { product: Product; quote: Quote }
   return (
     <Card>
       <BrickSummary brick={{ ...product, image_url: product.image_urls[0] ?? null }} />
-      <QuantityField
-        product={quote}
-        value={quantity.value}
-        onChange={quantity.onChange}
-        error={quantity.error}
-      />
+      <ShownIfRefused error={quantity.error}>
+        <QuantityField
+          product={quote}
+          value={quantity.value}
+          onChange={quantity.onChange}
+          error={quantity.error}
+        />
+      </ShownIfRefused>
       {seen.unit_price_minor !== quote.unit_price_minor && (
         <Notice tone="warning">
           {`The price has changed from ${money(seen.unit_price_minor)} to ${money(quote.unit_price_minor)} each.`}

@@ -1,30 +1,23 @@
-import type { Point } from '@brickbid/domain/geo';
 import { ACCESS_OPTION_LABELS, ACCESS_OPTIONS, type AccessOption } from '@brickbid/domain/vocabulary';
 import { XStack } from '@tamagui/stacks';
 import { Section } from '@/components/card/Section';
+import { FormLocationPicker } from '@/components/form/FormLocationPicker';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useFormField } from '@/components/form/useFormField';
 import { Checkbox } from '@/components/input/Checkbox';
 import { Field } from '@/components/input/Field';
-import { LocationPicker } from '@/components/map/LocationPicker';
 import { NoTruckersNotice } from '@/components/order/NoTruckersNotice';
 
 export function SiteFields({ truckersNearby }: { truckersNearby: boolean | null }) {
-  const site = useFormField<Point | null>('site');
+  const hasSite = Boolean(useFormField('site').value);
   const access = useFormField<AccessOption[]>('access_options');
   const setAccess = (option: AccessOption, isOn: boolean) =>
     access.onChange(ACCESS_OPTIONS.filter((each) => (each === option ? isOn : access.value.includes(each))));
 
   return (
     <Section title="Site">
-      <LocationPicker
-        label="Where should the bricks go?"
-        kind="site"
-        value={site.value}
-        onChange={site.onChange}
-        error={site.error}
-      />
-      {site.value && truckersNearby === false && <NoTruckersNotice />}
+      <FormLocationPicker name="site" label="Where should the bricks go?" kind="site" />
+      {hasSite && truckersNearby === false && <NoTruckersNotice />}
       <FormTextField name="site_address" label="Address" autoComplete="street-address" />
       <FormTextField
         name="site_contact"

@@ -1,5 +1,6 @@
 import { orderableDates } from '@brickbid/domain/calendar';
 import type { Market, Order, Product, User } from '@brickbid/domain/contract';
+import { knownSite } from '@brickbid/domain/geo';
 import { formatNumber, parseNumber } from '@brickbid/domain/numbers';
 import type { Instant } from '@brickbid/domain/time';
 import type { CheckoutValues } from '@/validators/checkout';
@@ -19,9 +20,8 @@ interface Opening {
 
 function repeatOf(order: Order, market: Market, now: Instant) {
   const { earliest } = orderableDates(now, market.time_zone);
-  const { site_lat: lat, site_lng: lng } = order;
   return {
-    site: lat === null || lng === null ? null : { lat, lng },
+    site: knownSite(order),
     site_address: order.site_address ?? '',
     site_contact: order.site_contact ?? '',
     access_options: order.access_options,

@@ -1,14 +1,11 @@
 import type { OrderDetail } from '@brickbid/domain/contract';
 import { formatMoney } from '@brickbid/domain/money';
-import { useState } from 'react';
-import { Button } from '@/components/button/Button';
-import { Dialog } from '@/components/overlay/Dialog';
+import { AskFirstButton } from '@/components/overlay/AskFirstButton';
 import { useMarket } from '@/services/market';
 import { useCancelOrder } from '@/services/orders';
 
 export function CancelJob({ order }: { order: OrderDetail }) {
   const market = useMarket();
-  const [asking, setAsking] = useState(false);
   const cancel = useCancelOrder(order.id);
   const consequence =
     order.status === 'bid_accepted'
@@ -16,25 +13,16 @@ export function CancelJob({ order }: { order: OrderDetail }) {
       : `The client gets ${formatMoney(order.cancel_refund_minor, market)} back, and the cancellation shows on your profile.`;
 
   return (
-    <>
-      <Button variant="quietDanger" onPress={() => setAsking(true)}>
-        Cancel job
-      </Button>
-      <Dialog
-        open={asking}
-        danger
-        title="Cancel this job?"
-        message={`It goes back to other truckers, and you can't bid on it again. ${consequence}`}
-        confirmLabel="Yes, cancel"
-        cancelLabel="Keep job"
-        loading={cancel.isPending}
-        error={cancel.error?.message}
-        onConfirm={() => cancel.mutate({ expected_refund_minor: order.cancel_refund_minor })}
-        onClose={() => {
-          setAsking(false);
-          cancel.reset();
-        }}
-      />
-    </>
+    <AskFirstButton
+      label="Cancel job"
+      variant="quietDanger"
+      danger
+      title="Cancel this job?"
+      message={`It goes back to other truckers, and you can't bid on it again. ${consequence}`}
+      confirmLabel="Yes, cancel"
+      cancelLabel="Keep job"
+      onConfirm={() => cancel.mutate({ expected_refund_minor: order.cancel_refund_minor })}
+      write={cancel}
+    />
   );
 }

@@ -3,11 +3,10 @@ import { formatMoney } from '@brickbid/domain/money';
 import { Section } from '@/components/card/Section';
 import { FactRow } from '@/components/list/FactRow';
 import { deliveryTime } from '@/components/order/DeliveryFacts';
-import { Rating } from '@/components/media/Rating';
-import { Body } from '@/components/text/Text';
 import { ThreadLinks } from '@/screens/chat/ThreadLinks';
 import { DisputeCard } from '@/screens/disputes/DisputeCard';
 import { LoadCard } from '@/screens/jobs/LoadCard';
+import { ReviewCard } from '@/screens/reviews/ReviewCard';
 import { ProofPhoto } from '@/screens/tracking/ProofPhoto';
 import { useMarket } from '@/services/market';
 import { CancelJob } from './CancelJob';
@@ -19,7 +18,7 @@ import { PickupCard, SiteCard } from './Stops';
 /** What the next step needs comes first. */
 export function Delivery({ order }: { order: OrderDetail }) {
   const market = useMarket();
-  const { review, proof_photo_url: proofUrl } = order;
+  const proofUrl = order.proof_photo_url;
   const inTransit = order.status === 'in_transit';
 
   const camera = order.actions.includes('delivered') && <ProofCard orderId={order.id} />;
@@ -38,12 +37,7 @@ export function Delivery({ order }: { order: OrderDetail }) {
       <Progress order={order} />
       {order.arrived_at && camera}
       {inTransit && <SharingNotice orderId={order.id} />}
-      {review && (
-        <Section title="The client's review">
-          <Rating average={review.stars} />
-          {review.text && <Body>{review.text}</Body>}
-        </Section>
-      )}
+      <ReviewCard order={order} />
       {proofUrl && (
         <Section title="Proof photo">
           <ProofPhoto url={proofUrl} />

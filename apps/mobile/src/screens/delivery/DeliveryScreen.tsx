@@ -12,7 +12,7 @@ import { useOrder } from '@/services/orders';
 import { dropProof } from '@/stores/proofs';
 import { Delivery } from './Delivery';
 import { StepButtons } from './StepButtons';
-import { TRUCKER_STEPS } from './steps';
+import { nextStep } from './steps';
 
 export function DeliveryScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -34,13 +34,14 @@ export function DeliveryScreen() {
     if (gone) return () => client.removeQueries({ queryKey: keys.orderDetail(id), type: 'inactive' });
   }, [client, id, gone]);
 
-  const hasStep = order && TRUCKER_STEPS.some((step) => order.actions.includes(step));
+  const step = order && nextStep(order);
   return (
     <Screen
       title={over || gone ? 'Delivery' : 'Active delivery'}
       subtitle={order && `${order.reference} · ${STATUS_LABELS[order.status]}`}
       back="/schedule"
-      footer={hasStep && <StepButtons order={order} />}
+      stage={step}
+      footer={step && <StepButtons order={order} />}
     >
       {gone ? (
         <EmptyState

@@ -9,7 +9,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { StepIndicator } from '@/components/feedback/StepIndicator';
 import { Body, Muted } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
-import { STEP_LABELS, TRUCKER_STEPS, type TruckerStep } from './steps';
+import { nextStep, STEP_LABELS, TRUCKER_STEPS, type TruckerStep } from './steps';
 
 const GUIDANCE: Record<TruckerStep, { title: string; next: string }> = {
   loaded: { title: 'Paid for and ready to collect', next: 'Tap Loaded when the bricks are on the truck.' },
@@ -57,7 +57,7 @@ function Outcome({ order, market }: { order: OrderDetail; market: Market }) {
 /** Where the delivery stands, and what to do next. */
 export function Progress({ order }: { order: OrderDetail }) {
   const market = useMarket();
-  const step = TRUCKER_STEPS.find((each) => order.actions.includes(each));
+  const step = nextStep(order);
   if (!step) return <Outcome order={order} market={market} />;
 
   return (

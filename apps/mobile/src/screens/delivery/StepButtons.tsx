@@ -34,7 +34,6 @@ export function StepButtons({ order }: { order: OrderDetail }) {
   const failure = untaken ? (tapped === 'delivered' ? deliver : step).error : null;
 
   function take(name: TruckerStep) {
-    if (busy) return;
     setTapped(name);
     if (name !== 'delivered') {
       // By the promise, which also settles if the trucker has left the screen. A failure shows as `step.error`.
@@ -59,7 +58,7 @@ export function StepButtons({ order }: { order: OrderDetail }) {
               key={name}
               variant={name === 'arrived' ? 'secondary' : 'primary'}
               icon={position === 0 && !open ? 'checkmark' : undefined}
-              disabled={!open}
+              disabled={!open || (busy && tapped !== name)}
               loading={busy && tapped === name}
               onPress={() => take(name)}
             >

@@ -1,12 +1,11 @@
 import type { OrderDetail } from '@brickbid/domain/contract';
-import type { Point } from '@brickbid/domain/geo';
+import { knownSite, type Point } from '@brickbid/domain/geo';
 import { BOOKED_STATUSES } from '@brickbid/domain/lifecycle';
 import { Button } from '@/components/button/Button';
 import { Section } from '@/components/card/Section';
 import { IconRow } from '@/components/list/IconRow';
 import { AreaMap } from '@/components/map/AreaMap';
 import { siteName } from '@/components/order/DeliveryFacts';
-import { sitePoint } from '@/screens/jobs/job-figures';
 import { callTo, directionsTo, phoneIn } from './phone-links';
 
 const coordinates = ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
@@ -52,7 +51,9 @@ export function PickupCard({ order: { yard, status } }: { order: OrderDetail }) 
 /** Once the order closes, the server gives only the town. */
 export function SiteCard({ order }: { order: OrderDetail }) {
   const { client, site_contact: contact, notes } = order;
-  const site = BOOKED_STATUSES.includes(order.status) ? sitePoint(order) : null;
+  const contactPhone = contact ? phoneIn(contact) : undefined;
+  const isOwnContact = contactPhone && client.phone && callTo(contactPhone) === callTo(client.phone);
+  const site = BOOKED_STATUSES.includes(order.status) ? knownSite(order) : null;
   return (
     <Section title="Site">
       <IconRow
@@ -69,7 +70,7 @@ export function SiteCard({ order }: { order: OrderDetail }) {
       {notes && <IconRow icon="clipboard-outline" title={notes} subtitle="The client's notes" />}
       {contact && (
         <IconRow icon="construct-outline" title={contact} subtitle="Site contact">
-          <Call phone={phoneIn(contact)} />
+          <Call phone={contactPhone} />
         </IconRow>
       )}
       <IconRow
@@ -77,7 +78,7 @@ export function SiteCard({ order }: { order: OrderDetail }) {
         title={client.name}
         subtitle={['Client', client.company].filter(Boolean).join(', ')}
       >
-        <Call phone={client.phone} />
+        {!isOwnContact && <Call phone={client.phone} />}
       </IconRow>
     </Section>
   );

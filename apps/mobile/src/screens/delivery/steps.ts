@@ -1,3 +1,5 @@
+import type { OrderDetail } from '@brickbid/domain/contract';
+
 export const TRUCKER_STEPS = ['loaded', 'depart', 'arrived', 'delivered'] as const;
 export type TruckerStep = (typeof TRUCKER_STEPS)[number];
 
@@ -7,3 +9,5 @@ export const STEP_LABELS: Record<TruckerStep, string> = {
   arrived: 'Arrived',
   delivered: 'Delivered',
 };
+
+export const nextStep = ({ actions }: OrderDetail) => TRUCKER_STEPS.find((step) => actions.includes(step));

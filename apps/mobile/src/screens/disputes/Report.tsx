@@ -30,7 +30,7 @@ export function Report({ dispute, title, children }: ReportProps) {
       {closed_at && (
         <YStack gap="$xs" padding="$md" borderRadius="$control" backgroundColor="$page">
           <Muted>The operator&apos;s answer, {formatDateTime(closed_at, market)}</Muted>
-          {note ? <Body>{note}</Body> : null}
+          {note ? <Body>{note}</Body> : <Muted>Its words have been erased.</Muted>}
           {refund_minor > 0 && <Small bold>{formatMoney(refund_minor, market)} refunded to the client</Small>}
         </YStack>
       )}

@@ -22,7 +22,7 @@ import { useMarket } from '@/services/market';
 import { bidSchema, slotFrom, type BidValues } from '@/validators/bid';
 import { submitWith } from '@/validators/submit';
 import { FeeRates } from './FeeRates';
-import { wholeJobMs } from './job-figures';
+import { allLoads, wholeJobMs } from './job-figures';
 import { JOB_HEADER, JobFacts, type JobProps } from './JobFacts';
 import { OfferLine } from './OfferLine';
 import { suggestSlot } from './slot-choices';
@@ -65,7 +65,7 @@ export function BidForm({ job, base, onClose }: JobProps & { onClose: () => void
   const invitation = job.my_bid && BID_AGAIN[job.my_bid.status];
   const fee = parseMoney(form.values.fee_minor, market);
   const feeMinor = fee.ok && fee.value > 0 ? fee.value : null;
-  const covers = job.truckloads > 1 ? `For all ${job.truckloads} loads` : 'For the whole job';
+  const covers = job.truckloads > 1 ? `For ${allLoads(job)}` : 'For the whole job';
   const range = `${formatMoney(1, market)} to ${formatMoney(job.max_fee_minor, market)}`;
 
   return (

@@ -1,18 +1,19 @@
 import type { Job } from '@brickbid/domain/contract';
 import { countOf, formatNumber } from '@brickbid/domain/numbers';
 import { truckloadsFor, weightKg } from '@brickbid/domain/pricing';
+import { formatTonnes } from '@brickbid/domain/product-facts';
 import { ACCESS_OPTION_LABELS } from '@brickbid/domain/vocabulary';
-import { XStack, YStack } from '@tamagui/stacks';
+import { XStack } from '@tamagui/stacks';
 import type { PropsWithChildren } from 'react';
 import { Card, Divider } from '@/components/card/Card';
 import { Tag } from '@/components/feedback/Tag';
+import { Beside } from '@/components/layout/Beside';
 import { FactRow } from '@/components/list/FactRow';
 import { ProductPicture } from '@/components/product/ProductPicture';
 import { Body, Muted } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
 import { useMe } from '@/services/me';
 import { size } from '@/styles/tokens';
-import { formatTonnes } from './job-figures';
 
 type LoadCardProps = PropsWithChildren<{ job: Pick<Job, 'product' | 'quantity' | 'access_options'> }>;
 
@@ -25,17 +26,18 @@ export function LoadCard({ job: { product, quantity, access_options }, children 
 
   return (
     <Card>
-      <XStack alignItems="center" gap="$md">
-        <ProductPicture url={product.image_url} size={size.thumbnail} $narrow={{ display: 'none' }} />
-        <YStack flex={1} gap="$xxs">
-          <Body bold>
-            {formatNumber(quantity, market)} × {product.name}
-          </Body>
-          <Muted>
-            {tonnesOf(quantity)} in {countOf(loads, 'truckload')}
-          </Muted>
-        </YStack>
-      </XStack>
+      <Beside
+        picture={
+          <ProductPicture url={product.image_url} size={size.thumbnail} $narrow={{ display: 'none' }} />
+        }
+      >
+        <Body bold>
+          {formatNumber(quantity, market)} × {product.name}
+        </Body>
+        <Muted>
+          {tonnesOf(quantity)} in {countOf(loads, 'truckload')}
+        </Muted>
+      </Beside>
       {access_options.length > 0 && (
         <XStack flexWrap="wrap" gap="$xs">
           {access_options.map((option) => (

@@ -30,7 +30,8 @@ function BidRow({ bid }: { bid: OwnBid }) {
     <JobCard
       job={bid.job}
       href={`/${bid.status === 'accepted' ? 'deliveries' : 'jobs'}/${bid.order_id}`}
-      title={nearTown(bid.job)}
+      // The town goes when the client is erased.
+      title={bid.job.site_town ? nearTown(bid.job) : `Job ${bid.job.reference}`}
       detail={formatSlot(bid, market)}
       figure={formatMoney(bid.fee_minor, market)}
     >

@@ -1,14 +1,13 @@
 import type { Bid, JobDetail } from '@brickbid/domain/contract';
 import { formatMoney } from '@brickbid/domain/money';
 import { formatSlot } from '@brickbid/domain/slots';
-import { useState } from 'react';
 import { Button } from '@/components/button/Button';
 import { ButtonRow } from '@/components/button/ButtonRow';
 import { Section } from '@/components/card/Section';
 import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { FactRow } from '@/components/list/FactRow';
-import { Dialog } from '@/components/overlay/Dialog';
+import { AskFirstButton } from '@/components/overlay/AskFirstButton';
 import { Small } from '@/components/text/Text';
 import { ThreadLinks } from '@/screens/chat/ThreadLinks';
 import { useWithdrawBid } from '@/services/jobs';
@@ -47,29 +46,19 @@ function Standing({ job, bid }: { job: JobDetail; bid: Bid }) {
 }
 
 function WithdrawButton({ jobId }: { jobId: string }) {
-  const [asking, setAsking] = useState(false);
   const withdraw = useWithdrawBid(jobId);
   return (
-    <>
-      <Button variant="secondary" onPress={() => setAsking(true)}>
-        Withdraw
-      </Button>
-      <Dialog
-        open={asking}
-        danger
-        title="Withdraw your bid?"
-        message="The client will no longer see it. You can bid again while bidding is open."
-        confirmLabel="Withdraw bid"
-        cancelLabel="Keep bid"
-        loading={withdraw.isPending}
-        error={withdraw.error?.message}
-        onConfirm={() => withdraw.mutate(undefined)}
-        onClose={() => {
-          setAsking(false);
-          withdraw.reset();
-        }}
-      />
-    </>
+    <AskFirstButton
+      label="Withdraw"
+      variant="secondary"
+      danger
+      title="Withdraw your bid?"
+      message="The client will no longer see it. You can bid again while bidding is open."
+      confirmLabel="Withdraw bid"
+      cancelLabel="Keep bid"
+      onConfirm={() => withdraw.mutate(undefined)}
+      write={withdraw}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Job } from '@brickbid/domain/contract';
-import type { Point } from '@brickbid/domain/geo';
+import { knownSite, type Point } from '@brickbid/domain/geo';
 import { formatDuration, MINUTE } from '@brickbid/domain/time';
 import { Section } from '@/components/card/Section';
 import { FactRow } from '@/components/list/FactRow';
@@ -7,11 +7,11 @@ import { AreaMap } from '@/components/map/AreaMap';
 import type { MapMarker } from '@/components/map/types';
 import { Caption } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
-import { formatKm, nearTown, sitePoint, wholeJobKm } from './job-figures';
+import { allLoads, formatKm, nearTown, wholeJobKm } from './job-figures';
 
 export function RouteCard({ job, base }: { job: Job; base: Point }) {
   const market = useMarket();
-  const site = sitePoint(job);
+  const site = knownSite(job);
   if (!site) return null;
 
   const { yard } = job;
@@ -32,7 +32,7 @@ export function RouteCard({ job, base }: { job: Job; base: Point }) {
         value={`${formatKm(job.route_km ?? 0, market)}, ${driving}`}
       />
       {job.truckloads > 1 && (
-        <FactRow label={`With all ${job.truckloads} loads`} value={formatKm(wholeJobKm(job, base), market)} />
+        <FactRow label={`With ${allLoads(job)}`} value={formatKm(wholeJobKm(job, base), market)} />
       )}
       <Caption>
         Distances and times are straight-line estimates; roads are longer. The site shows to about 1 km until

@@ -10,6 +10,7 @@ import { Select } from '@/components/input/Select';
 import { FactRow } from '@/components/list/FactRow';
 import { useMarket } from '@/services/market';
 import { slotFault, slotFrom, type BidValues } from '@/validators/bid';
+import { allLoads } from './job-figures';
 import { lengthChoices, startChoices } from './slot-choices';
 
 export function SlotFields({ job }: { job: JobDetail }) {
@@ -44,7 +45,7 @@ export function SlotFields({ job }: { job: JobDetail }) {
       />
       <Select
         label="Length"
-        hint={job.truckloads > 1 ? `Allow for all ${job.truckloads} loads.` : undefined}
+        hint={job.truckloads > 1 ? `Allow for ${allLoads(job)}.` : undefined}
         error={slotFault(slotFrom(start, length), job, market)}
         options={lengths}
         value={length}

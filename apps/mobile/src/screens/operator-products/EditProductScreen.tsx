@@ -2,8 +2,7 @@ import type { Product } from '@brickbid/domain/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { Formik } from 'formik';
 import { useState } from 'react';
-import { QueryView } from '@/components/feedback/QueryView';
-import { Screen } from '@/components/layout/Screen';
+import { LoadedScreen } from '@/components/layout/LoadedScreen';
 import { useMarket } from '@/services/market';
 import { useChangeProduct, useProductToEdit } from '@/services/operator-products';
 import { changedFields, productSchema, productValues } from '@/validators/product';
@@ -16,11 +15,10 @@ const TITLE = 'Edit product';
 
 export function EditProductScreen() {
   const query = useProductToEdit(useLocalSearchParams<{ id: string }>().id);
-  if (query.data) return <EditForm key={query.data.id} product={query.data} />;
   return (
-    <Screen title={TITLE} back="/operator/products">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <LoadedScreen title={TITLE} back="/operator/products" query={query}>
+      {(product) => <EditForm key={product.id} product={product} />}
+    </LoadedScreen>
   );
 }
 

@@ -11,6 +11,7 @@ import { Card, Divider } from '@/components/card/Card';
 import { Notice } from '@/components/feedback/Notice';
 import { FormDialog } from '@/components/form/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
+import { Beside } from '@/components/layout/Beside';
 import { Avatar } from '@/components/media/Avatar';
 import { Rating } from '@/components/media/Rating';
 import { Body, Caption, Muted, Small } from '@/components/text/Text';
@@ -79,14 +80,11 @@ export function Applicant({ user }: { user: User }) {
 
   return (
     <Card>
-      <XStack alignItems="center" gap="$md">
-        <Avatar name={name} />
-        <YStack flex={1} gap="$xxs">
-          <Body bold>{name}</Body>
-          {company ? <Muted>{company}</Muted> : null}
-          {trucker.rating_count > 0 && <Rating average={trucker.rating_avg} count={trucker.rating_count} />}
-        </YStack>
-      </XStack>
+      <Beside picture={<Avatar name={name} />}>
+        <Body bold>{name}</Body>
+        {company ? <Muted>{company}</Muted> : null}
+        {trucker.rating_count > 0 && <Rating average={trucker.rating_avg} count={trucker.rating_count} />}
+      </Beside>
       <Divider />
       <XStack flexWrap="wrap" rowGap="$md">
         <Fact label="Vehicle" value={trucker.vehicle_type} />

@@ -41,11 +41,10 @@ function Order({ order }: { order: OrderDetail }) {
   const market = useMarket();
   const foot = footFor(order, market);
   const isBidding = order.status === 'awaiting_bids';
-  const endedEarly = order.status === 'cancelled' || order.status === 'expired';
   return (
     <Screen
-      // These changes redraw the whole page, which should then be read from the top.
-      key={`${isBidding}-${order.due_minor > 0}-${endedEarly}`}
+      // Confirming receipt leaves the reader at the form that follows it.
+      stage={order.status === 'completed' ? 'delivered' : order.status}
       wide
       title={`Order ${order.reference}`}
       subtitle={`${formatNumber(order.quantity, market)} × ${order.product.name}`}

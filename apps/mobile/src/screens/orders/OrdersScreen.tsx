@@ -19,6 +19,24 @@ const TABS = [
 
 type State = (typeof TABS)[number]['value'];
 
+function NoOrders({ state, other, onSwitch }: { state: State; other: State; onSwitch: () => void }) {
+  const hasOthers = Boolean(useOrders({ state: other }).data?.pages[0]?.items.length);
+  return (
+    <EmptyState
+      icon="receipt-outline"
+      title={hasOthers ? `No ${state} orders.` : 'No orders yet – browse bricks.'}
+      message={TABS.find((tab) => tab.value === state)?.holds}
+    >
+      <Button href="/catalogue">Browse bricks</Button>
+      {hasOthers && (
+        <Button variant="quiet" onPress={onSwitch}>
+          See {other} orders
+        </Button>
+      )}
+    </EmptyState>
+  );
+}
+
 export function OrdersScreen() {
   const [state, setState] = useState<State>('active');
   const [search, setSearch] = useState('');
@@ -37,13 +55,7 @@ export function OrdersScreen() {
       </Button>
     </EmptyState>
   ) : (
-    <EmptyState
-      icon="receipt-outline"
-      title="No orders yet – browse bricks."
-      message={TABS.find((tab) => tab.value === state)?.holds}
-    >
-      <Button href="/catalogue">Browse bricks</Button>
-    </EmptyState>
+    <NoOrders {...{ state, other }} onSwitch={() => setState(other)} />
   );
 
   return (

@@ -26,6 +26,7 @@ function Details({ status }: { status: DeletionStatus }) {
           ))}
         </Section>
       )}
+      <Downloads />
       <Section title="What is erased">
         <CountRows counts={erased} />
       </Section>
@@ -36,7 +37,6 @@ function Details({ status }: { status: DeletionStatus }) {
           <Muted>Only a record that an account was deleted.</Muted>
         )}
       </Section>
-      <Downloads />
       <TextLink href="/privacy" alignSelf="center">
         How BrickBid treats your data
       </TextLink>
@@ -56,8 +56,7 @@ export function DeletionScreen() {
   const deletion = useOwnDeletion();
   return (
     <Screen
-      // Asking or taking back returns to the top, where the outcome is shown.
-      key={deletion.data?.requested_at ?? undefined}
+      stage={deletion.data?.requested_at}
       title="Data deletion"
       back={role ? '/profile' : '/'}
       footer={deletion.data && (deletion.data.requested_at ? <TakeBackButton /> : <RequestButton />)}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/button/Button';
 import { FormDialog } from '@/components/form/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
-import { Dialog } from '@/components/overlay/Dialog';
+import { AskFirstButton } from '@/components/overlay/AskFirstButton';
 import { useMarket } from '@/services/market';
 import { useMe } from '@/services/me';
 import { useRequestDeletion, useTakeRequestBack } from '@/services/privacy';
@@ -50,28 +50,17 @@ export function RequestButton() {
 
 export function TakeBackButton() {
   const { trucker } = useMe();
-  const [asking, setAsking] = useState(false);
   const takeBack = useTakeRequestBack();
-  const close = () => {
-    setAsking(false);
-    takeBack.reset();
-  };
 
   return (
-    <>
-      <Button variant="secondary" onPress={() => setAsking(true)}>
-        Take the request back
-      </Button>
-      <Dialog
-        open={asking}
-        title="Keep your account?"
-        message={`Nothing is erased, and your profile is shown again.${trucker ? ' Withdrawn bids stay withdrawn.' : ''}`}
-        confirmLabel="Keep account"
-        loading={takeBack.isPending}
-        error={takeBack.error?.message}
-        onConfirm={() => takeBack.mutate()}
-        onClose={close}
-      />
-    </>
+    <AskFirstButton
+      label="Take the request back"
+      variant="secondary"
+      title="Keep your account?"
+      message={`Nothing is erased, and your profile is shown again.${trucker ? ' Withdrawn bids stay withdrawn.' : ''}`}
+      confirmLabel="Keep account"
+      onConfirm={() => takeBack.mutate()}
+      write={takeBack}
+    />
   );
 }

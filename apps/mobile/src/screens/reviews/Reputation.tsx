@@ -1,9 +1,9 @@
 import type { PublicTrucker } from '@brickbid/domain/contract';
 import { formatNumber } from '@brickbid/domain/numbers';
-import { XStack, YStack } from '@tamagui/stacks';
 import { Card, Divider } from '@/components/card/Card';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
+import { Beside } from '@/components/layout/Beside';
 import { Column } from '@/components/layout/Column';
 import { FactRow } from '@/components/list/FactRow';
 import { PagedList } from '@/components/list/PagedList';
@@ -19,14 +19,11 @@ function TrackRecord({ trucker }: { trucker: PublicTrucker }) {
   const { name, company, vehicle_type, capacity_bricks } = trucker;
   return (
     <Card>
-      <XStack alignItems="center" gap="$md">
-        <Avatar name={name} size={56} />
-        <YStack flex={1} alignItems="flex-start" gap="$xxs">
-          <Heading>{name}</Heading>
-          {company ? <Muted>{company}</Muted> : null}
-          <Rating average={trucker.rating_avg} count={trucker.rating_count} />
-        </YStack>
-      </XStack>
+      <Beside picture={<Avatar name={name} size={56} />}>
+        <Heading>{name}</Heading>
+        {company ? <Muted>{company}</Muted> : null}
+        <Rating average={trucker.rating_avg} count={trucker.rating_count} />
+      </Beside>
       <Divider />
       <FactRow label="Finished jobs" value={formatNumber(trucker.completed_jobs, market)} />
       <FactRow label="Cancellations" value={formatNumber(trucker.cancellations, market)} />

@@ -1,5 +1,6 @@
 import { formatTime } from '@brickbid/domain/calendar';
 import type { OrderDetail, Ping } from '@brickbid/domain/contract';
+import { knownSite } from '@brickbid/domain/geo';
 import { formatDuration, MINUTE, msBetween, SECOND } from '@brickbid/domain/time';
 import { Section } from '@/components/card/Section';
 import { Notice } from '@/components/feedback/Notice';
@@ -25,8 +26,9 @@ function PositionAge({ position }: { position: Ping }) {
 export function LiveLocation({ order }: { order: OrderDetail }) {
   const market = useMarket();
   const tracking = useTracking(order.id);
-  const { site_lat: lat, site_lng: lng, arrived_at } = order;
-  const site: MapMarker[] = lat === null || lng === null ? [] : [{ kind: 'site', label: 'Site', lat, lng }];
+  const { arrived_at } = order;
+  const point = knownSite(order);
+  const site: MapMarker[] = point ? [{ ...point, kind: 'site', label: 'Site' }] : [];
 
   return (
     <Section title="Live tracking">

@@ -1,8 +1,9 @@
 import type { User } from '@brickbid/domain/contract';
 import { formatNumber } from '@brickbid/domain/numbers';
-import { XStack, YStack } from '@tamagui/stacks';
+import { XStack } from '@tamagui/stacks';
 import { Card, Divider } from '@/components/card/Card';
 import { Tag } from '@/components/feedback/Tag';
+import { Beside } from '@/components/layout/Beside';
 import { IconRow } from '@/components/list/IconRow';
 import { Avatar } from '@/components/media/Avatar';
 import { Heading, Muted } from '@/components/text/Text';
@@ -22,17 +23,14 @@ export function IdentityCard({ me }: { me: User }) {
 
   return (
     <Card>
-      <XStack alignItems="center" gap="$lg">
-        <Avatar name={name} size={60} />
-        <YStack flex={1} gap="$xs">
-          <Heading>{name}</Heading>
-          {me.company ? <Muted>{me.company}</Muted> : null}
-          <XStack flexWrap="wrap" gap="$xs">
-            {me.role && <Tag tone="info">{ROLE_LABELS[me.role]}</Tag>}
-            {trucker && <Tag {...APPROVAL_TAGS[trucker.approval]} />}
-          </XStack>
-        </YStack>
-      </XStack>
+      <Beside picture={<Avatar name={name} size={60} />}>
+        <Heading>{name}</Heading>
+        {me.company ? <Muted>{me.company}</Muted> : null}
+        <XStack flexWrap="wrap" gap="$xs">
+          {me.role && <Tag tone="info">{ROLE_LABELS[me.role]}</Tag>}
+          {trucker && <Tag {...APPROVAL_TAGS[trucker.approval]} />}
+        </XStack>
+      </Beside>
       <Divider />
       <IconRow icon="mail-outline" title={me.email} />
       {me.phone ? <IconRow icon="call-outline" title={me.phone} /> : null}

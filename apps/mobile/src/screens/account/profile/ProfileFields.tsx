@@ -1,11 +1,10 @@
 import { FIELDS } from '@brickbid/domain/fields';
-import type { Point } from '@brickbid/domain/geo';
 import { parseNumber } from '@brickbid/domain/numbers';
 import { Section } from '@/components/card/Section';
+import { FormLocationPicker } from '@/components/form/FormLocationPicker';
 import { FormNumberField } from '@/components/form/FormNumberField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useFormField } from '@/components/form/useFormField';
-import { LocationPicker } from '@/components/map/LocationPicker';
 import { Muted } from '@/components/text/Text';
 import { useMarket } from '@/services/market';
 
@@ -47,17 +46,14 @@ export function VehicleFields({ note }: { note: string }) {
 }
 
 export function AreaFields() {
-  const base = useFormField<Point | null>('base');
   const radius = parseNumber(useFormField<string>('radius_km').value, useMarket());
   const { min, max, problem } = FIELDS.radius_km;
   return (
     <Section title="Your service area">
-      <LocationPicker
+      <FormLocationPicker
+        name="base"
         label="Base location"
         kind="base"
-        value={base.value}
-        error={base.error}
-        onChange={base.onChange}
         radiusKm={radius.ok && !problem(radius.value) ? radius.value : undefined}
       />
       <FormNumberField

@@ -1,6 +1,7 @@
 import type { OrderDetail } from '@brickbid/domain/contract';
 import { FIELDS } from '@brickbid/domain/fields';
 import { formatMoney } from '@brickbid/domain/money';
+import { balanceOf } from '@brickbid/domain/order-rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button } from '@/components/button/Button';
@@ -64,7 +65,7 @@ function RefundDialog({ order, ...dialog }: InterventionProps) {
     <FormDialog
       {...dialog}
       title="Refund the client"
-      message={`Up to ${formatMoney(order.charged_minor - order.refunded_minor, market)} can be refunded.`}
+      message={`Up to ${formatMoney(balanceOf(order), market)} can be refunded.`}
       confirmLabel="Send refund"
       schema={refundSchema(market)}
       initialValues={{ amount_minor: '', reason: '' }}
