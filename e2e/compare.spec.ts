@@ -87,6 +87,8 @@ test('columns change, and the address reopens them and says what changed since',
   await button(page, 'Remove it').click();
   await expect(page.getByText('Nothing to compare yet')).toBeVisible();
   await button(page, 'Add a brick').click();
+  // The saved catalogue still lists the blue brick, and the rows move up when it goes.
+  await expect(page.getByRole('dialog').getByRole('button', { name: /mm/ })).toHaveCount(4);
   await button(page, /^Cavity Block/).click();
   await expect(cells(page, 'Type')).toHaveText(['Hollow block']);
 });
