@@ -23,7 +23,10 @@ function shippablePackages() {
 
 export async function exportWeb(folder) {
   await rm(folder, { recursive: true, force: true });
-  await npm(['run', '--silent', 'export:web', '-w', '@brickbid/mobile', '--', '--output-dir', folder]);
+  // Expo lists every file that it makes on standard output, and its faults on standard error.
+  await npm(['run', '--silent', 'export:web', '-w', '@brickbid/mobile', '--', '--output-dir', folder], {
+    stdio: ['inherit', 'ignore', 2],
+  });
   const names = await readdir(folder, { recursive: true });
   await Promise.all(
     names.filter((name) => COMPRESSIBLE.test(name)).map((name) => precompress(join(folder, name))),

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, symlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { sql } from 'kysely';
@@ -19,7 +19,9 @@ const isErased = (id: number) => id % 3 === 0;
 
 async function openNotes() {
   const path = join((await emptyStorage('sqlite')).dataDir, 'notes.sqlite');
-  const engine = openSqlite(path);
+  // Operators link the file to another disk, and SQLite then keeps its log beside the target.
+  await symlink(path, `${path}.link`);
+  const engine = openSqlite(`${path}.link`);
   onTestFinished(engine.close);
   await sql`create table notes (id integer primary key, words text)`.execute(engine.db);
   await sql`create index notes_by_words on notes (words)`.execute(engine.db);
@@ -43,6 +45,14 @@ describe.runIf(ENGINE === 'sqlite')('scrubbing', () => {
       const { engine, write, kept, holdsSecrets } = await openNotes();
       const writes = fc.sample(anyWrite, { seed, numRuns: 2 * ROWS });
       await write(writes.splice(0, ROWS));
+      await sql`delete from notes where id > ${ROWS * 0.9}`.execute(engine.db);
+      for (const id of kept.keys()) if (id > ROWS * 0.9) kept.delete(id);
+      // Refused after splitting pages, beside a neighbour that commits.
+      const refused = engine.transaction(async (db) => {
+        await sql`update notes set words = words || words where id < 500`.execute(db);
+        throw new Error('Refused');
+      });
+      await Promise.all([expect(refused).rejects.toThrow('Refused'), write(writes.splice(0, 1))]);
       await sql`delete from notes where words like '%SECRET%'`.execute(engine.db);
       await sql`pragma wal_checkpoint(truncate)`.execute(engine.db);
       expect(await holdsSecrets(), 'deleting alone leaves copies').toBe(true);

@@ -2,7 +2,7 @@ import type { ApprovalDecision, Page, PageQuery, User } from '@brickbid/domain/c
 import type { Approval } from '@brickbid/domain/vocabulary';
 import { notify } from '../notifications/notify';
 import type { Db } from '../platform/database/engine';
-import { mapPage, pageById } from '../platform/database/queries';
+import { mapPage, pageById } from '../platform/database/paging';
 import type { Tx } from '../platform/platform';
 import { notFound } from '../platform/refusal';
 import { lockTrucker, toTruckerProfile } from './truckers';

@@ -3,7 +3,7 @@ import type { PublicTrucker, TruckerProfile } from '@brickbid/domain/contract';
 import { FIELDS } from '@brickbid/domain/fields';
 import { serves, type Bounds, type Point } from '@brickbid/domain/geo';
 import type { Db } from '../platform/database/engine';
-import { prepared, type Slots } from '../platform/database/prepared';
+import { prepared, type Placeholders } from '../platform/database/prepared';
 import { boxAround, inside, locked } from '../platform/database/queries';
 import type { TruckerRow, UserRow } from '../platform/database/tables';
 import type { Tx } from '../platform/platform';
@@ -32,7 +32,7 @@ export async function readTrucker(db: Db, id: string): Promise<Trucker> {
   return found(await selectTruckers(db).where('user_id', '=', id).executeTakeFirst(), 'trucker');
 }
 
-const lockedTrucker = prepared((db, { id }: Slots<{ id: string }>) =>
+const lockedTrucker = prepared((db, { id }: Placeholders<{ id: string }>) =>
   locked(selectTruckers(db).where('user_id', '=', id)),
 );
 
@@ -61,7 +61,7 @@ export function toPublicTrucker(trucker: Trucker): PublicTrucker {
   };
 }
 
-const selectWorking = (db: Db, box: Slots<Bounds>) =>
+const selectWorking = (db: Db, box: Placeholders<Bounds>) =>
   db
     .selectFrom('truckers')
     .select(['user_id', 'base_lat', 'base_lng', 'radius_km'])
@@ -77,7 +77,7 @@ const selectWorking = (db: Db, box: Slots<Bounds>) =>
     );
 
 const allWorkingIn = prepared(selectWorking);
-const someWorkingIn = prepared((db, box: Slots<Bounds>) => selectWorking(db, box).limit(20));
+const someWorkingIn = prepared((db, box: Placeholders<Bounds>) => selectWorking(db, box).limit(20));
 
 /** The approved, available truckers whose area holds the site. */
 export async function truckersServing(db: Db, site: Point): Promise<string[]> {

@@ -1,6 +1,6 @@
 import type { User } from '@brickbid/domain/contract';
 import type { Db } from '../platform/database/engine';
-import { prepared, type Slots } from '../platform/database/prepared';
+import { prepared, type Placeholders } from '../platform/database/prepared';
 import { locked } from '../platform/database/queries';
 import type { UserRow } from '../platform/database/tables';
 import { newId } from '../platform/ids';
@@ -27,7 +27,7 @@ export function userWithEmail(db: Db, email: string): Promise<UserRow | undefine
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
-const lockedUser = prepared((db, { id }: Slots<{ id: string }>) =>
+const lockedUser = prepared((db, { id }: Placeholders<{ id: string }>) =>
   locked(db.selectFrom('users').selectAll().where('id', '=', id)),
 );
 

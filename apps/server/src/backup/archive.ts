@@ -7,6 +7,7 @@ import { constants, createGunzip, createGzip } from 'node:zlib';
 import { extract, Header } from 'tar';
 import { errorCode } from '../platform/database/engine';
 import { SQLITE_FILE } from '../platform/database/open';
+import { PHOTO_FOLDER } from '../platform/photo-files';
 import { flushToDisk } from './scratch';
 
 /**
@@ -14,7 +15,6 @@ import { flushToDisk } from './scratch';
  * and a manifest. Every later release must read this form.
  */
 export const MANIFEST_FILE = 'manifest.json';
-export const PHOTO_FOLDER = 'photos';
 
 export interface Manifest {
   made_at: string;

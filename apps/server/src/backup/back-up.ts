@@ -4,9 +4,9 @@ import { basename, dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { errorCode, type Engine } from '../platform/database/engine';
 import { connect, migrate, SQLITE_FILE, type Storage } from '../platform/database/open';
-import { PhotoFiles } from '../platform/photo-files';
+import { PHOTO_FOLDER, PhotoFiles } from '../platform/photo-files';
 import { addToErasedList } from '../privacy/erased-list';
-import { MANIFEST_FILE, PHOTO_FOLDER, writeArchive, type Entry, type Manifest } from './archive';
+import { MANIFEST_FILE, writeArchive, type Entry, type Manifest } from './archive';
 import { inScratchFolder } from './scratch';
 import { copyTables, tableNames, tablesInOrder, versionOf, withEngine } from './tables';
 

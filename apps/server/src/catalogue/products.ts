@@ -9,14 +9,14 @@ import type { z } from 'zod';
 import { fixCurrency } from '../market/settings';
 import { claimAsPicture } from '../photos/photos';
 import type { Db } from '../platform/database/engine';
-import { prepared, type Slots } from '../platform/database/prepared';
-import { badCursor, toPage } from '../platform/database/queries';
+import { prepared, type Placeholders } from '../platform/database/prepared';
+import { badCursor, toPage } from '../platform/database/paging';
 import type { ProductRow } from '../platform/database/tables';
 import { newId } from '../platform/ids';
 import type { Tx } from '../platform/platform';
 import { badField, found } from '../platform/refusal';
 
-const productWith = prepared((db, { id }: Slots<{ id: string }>) =>
+const productWith = prepared((db, { id }: Placeholders<{ id: string }>) =>
   db.selectFrom('products').selectAll().where('id', '=', id),
 );
 

@@ -10,7 +10,8 @@ import {
 } from '@brickbid/domain/contract';
 import { ROLES } from '@brickbid/domain/vocabulary';
 import { z } from 'zod';
-import { containing, pageById, wholeList } from '../platform/database/queries';
+import { pageById, wholeList } from '../platform/database/paging';
+import { containing } from '../platform/database/queries';
 import { forRoles, type Routes } from '../platform/http/api';
 import { cachedReply } from '../platform/http/cached-reply';
 import { digest } from '../platform/ids';

@@ -1,5 +1,5 @@
 import { stockMessage } from '@brickbid/domain/pricing';
-import { prepared, type Slots } from '../platform/database/prepared';
+import { prepared, type Placeholders } from '../platform/database/prepared';
 import type { Scope, Tx } from '../platform/platform';
 import { conflict, type Refusal } from '../platform/refusal';
 import { readProduct } from './products';
@@ -8,7 +8,7 @@ export const shortOfStock = ({ market }: Scope, stock: number): Refusal =>
   conflict({ reason: 'insufficient_stock', message: stockMessage(stock, market) }, { stock });
 
 /** Checks and changes in one statement, so that two takers can't both get the last bricks. */
-const changingStock = prepared((db, { id, delta }: Slots<{ id: string; delta: number }>) =>
+const changingStock = prepared((db, { id, delta }: Placeholders<{ id: string; delta: number }>) =>
   db
     .updateTable('products')
     .set((eb) => ({ stock: eb('stock', '+', delta) }))

@@ -2,7 +2,7 @@ import type { NewMessage, Page, PageQuery, Thread } from '@brickbid/domain/contr
 import { lockUser } from '../accounts/users';
 import { tell, type OrderChange } from '../orders/lifecycle/change';
 import type { Db } from '../platform/database/engine';
-import { pageById } from '../platform/database/queries';
+import { pageById } from '../platform/database/paging';
 import type { MessageRow } from '../platform/database/tables';
 import type { Caller } from '../platform/http/api';
 import { newId } from '../platform/ids';

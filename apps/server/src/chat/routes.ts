@@ -9,7 +9,7 @@ import {
 } from '@brickbid/domain/contract';
 import { changeOrder } from '../orders/lifecycle/change-order';
 import { readOrder } from '../orders/parties';
-import { wholeList } from '../platform/database/queries';
+import { wholeList } from '../platform/database/paging';
 import { forRoles, type Caller, type Routes } from '../platform/http/api';
 import { listMessages, sendMessage } from './messages';
 import { listThreads, markThreadRead, openThread } from './threads';

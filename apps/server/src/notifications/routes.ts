@@ -1,5 +1,5 @@
 import { Notification, pageOf, PageQuery, ReadMarks, UnreadCount } from '@brickbid/domain/contract';
-import { mapPage, pageById } from '../platform/database/queries';
+import { mapPage, pageById } from '../platform/database/paging';
 import { forSignedIn, type Routes } from '../platform/http/api';
 import { countUnread, markingRead } from './unread';
 import { worded } from './wording';

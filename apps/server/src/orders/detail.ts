@@ -1,4 +1,5 @@
 import type { OrderDetail } from '@brickbid/domain/contract';
+import { knownSite } from '@brickbid/domain/geo';
 import { isClosed, type Party } from '@brickbid/domain/lifecycle';
 import { CANCEL_MOVE, settlementFor } from '@brickbid/domain/order-rules';
 import { anyTruckerServes, readTrucker, toPublicTrucker } from '../accounts/truckers';
@@ -10,7 +11,6 @@ import type { Platform } from '../platform/platform';
 import { selectDisputes } from './disputes/disputes';
 import { readOrder, requireParty } from './parties';
 import { toPayment } from './payments/views';
-import { knownSite } from './site';
 import { toActionableOrder } from './views';
 
 /** The parties can reach each other while the order is active, even one whose profile is hidden. */

@@ -11,7 +11,7 @@ import { shortOfStock } from '../catalogue/stock';
 import { notify } from '../notifications/notify';
 import { nearestTown } from '../places/towns';
 import { inserter } from '../platform/database/inserts';
-import { prepared, type Slots } from '../platform/database/prepared';
+import { prepared, type Placeholders } from '../platform/database/prepared';
 import type { OrderRow, ProductRow } from '../platform/database/tables';
 import { earlierRecord, type RequestMark } from '../platform/idempotency';
 import { newId, readableCode } from '../platform/ids';
@@ -58,7 +58,7 @@ function snapshotOf(product: ProductRow): OrderedProduct {
   };
 }
 
-const orderWithKey = prepared((db, { clientId, key }: Slots<{ clientId: string; key: string }>) =>
+const orderWithKey = prepared((db, { clientId, key }: Placeholders<{ clientId: string; key: string }>) =>
   db.selectFrom('orders').selectAll().where('client_id', '=', clientId).where('idempotency_key', '=', key),
 );
 

@@ -1,5 +1,6 @@
 import { bidDeadline, orderableDates, wantedDateProblem } from '@brickbid/domain/calendar';
 import type { Quote, QuoteRequest } from '@brickbid/domain/contract';
+import { knownSite } from '@brickbid/domain/geo';
 import { quantityProblem, subtotalOf, weightKg } from '@brickbid/domain/pricing';
 import { estimateWall } from '@brickbid/domain/wall';
 import { anyTruckerServes } from '../accounts/truckers';
@@ -7,7 +8,6 @@ import { readProduct } from '../catalogue/products';
 import type { ProductRow } from '../platform/database/tables';
 import type { Scope } from '../platform/platform';
 import { badField } from '../platform/refusal';
-import { knownSite } from './site';
 
 export const NOT_ON_SALE = { reason: 'product_inactive', message: 'This product is no longer on sale.' };
 

@@ -13,7 +13,7 @@ import {
   Site,
 } from '@brickbid/domain/contract';
 import { ROLES } from '@brickbid/domain/vocabulary';
-import { wholeList } from '../platform/database/queries';
+import { wholeList } from '../platform/database/paging';
 import { forRoles, type Routes } from '../platform/http/api';
 import { cachedReply } from '../platform/http/cached-reply';
 import { markOf } from '../platform/idempotency';

@@ -1,12 +1,7 @@
-import { roughly, type Point } from '@brickbid/domain/geo';
+import { knownSite, roughly } from '@brickbid/domain/geo';
 import type { OrderRow } from '../platform/database/tables';
 
 type Sited = Pick<OrderRow, 'site_lat' | 'site_lng'>;
-
-/** Null once the client's data is erased. */
-export function knownSite({ site_lat: lat, site_lng: lng }: Sited): Point | null {
-  return lat === null || lng === null ? null : { lat, lng };
-}
 
 /** The site as a trucker sees it unless the job is theirs. */
 export function roughSite(order: Sited): Sited {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { errorCode } from './database/engine';
 
-const LOCK_FILE = 'server.lock';
+export const LOCK_FILE = 'server.lock';
 
 /**
  * Keeps other servers and restores out of a data folder, until the returned function is called.

@@ -2,14 +2,14 @@ import { PAYMENT_TIMEOUT } from '@brickbid/domain/lifecycle';
 import { after, msBetween, SECOND } from '@brickbid/domain/time';
 import type { Clock } from './clock';
 import type { Engine } from './database/engine';
-import { prepared, type Slots } from './database/prepared';
+import { prepared, type Placeholders } from './database/prepared';
 import type { LedgerRow } from './database/tables';
 import type { ChargeOutcome, PaymentGateway, Transfer } from './gateway';
 
 const SLOW_ANSWER = PAYMENT_TIMEOUT + 2 * SECOND;
 
 /** Gives the first entry made under the key. */
-const recordingOnce = prepared((db, entry: Slots<LedgerRow>) =>
+const recordingOnce = prepared((db, entry: Placeholders<LedgerRow>) =>
   db
     .insertInto('gateway_ledger')
     .values(entry)
@@ -19,9 +19,9 @@ const recordingOnce = prepared((db, entry: Slots<LedgerRow>) =>
 
 /** Moves no money. Like a real processor, it keeps its own durable record, apart from our payments. */
 export function localGateway(engine: Engine, clock: Clock): PaymentGateway {
-  async function record({ key, order_id, amount_minor }: Transfer, outcome: LedgerRow['outcome'], delay = 0) {
+  function record({ key, order_id, amount_minor }: Transfer, outcome: LedgerRow['outcome'], delay = 0) {
     const entry = { key, order_id, amount_minor, outcome, answer_at: after(clock.now(), delay) };
-    return (await engine.commit((db) => recordingOnce(db, entry).executeTakeFirst())) ?? entry;
+    return engine.transactionOfOne((db) => recordingOnce(db, entry).executeTakeFirstOrThrow());
   }
 
   async function answerTo(entry: Pick<LedgerRow, 'outcome' | 'answer_at'>): Promise<ChargeOutcome> {

@@ -5,6 +5,8 @@ import { PICTURE_WIDTHS } from '@brickbid/domain/vocabulary';
 import { errorCode } from './database/engine';
 import { notFound } from './refusal';
 
+export const PHOTO_FOLDER = 'photos';
+
 export type PictureWidth = (typeof PICTURE_WIDTHS)[number];
 
 /** Each photo is one JPEG; a product picture also gets a WebP copy for each width that is asked for. */

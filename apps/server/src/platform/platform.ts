@@ -8,7 +8,7 @@ import { openDatabase } from './database/open';
 import type { PaymentGateway } from './gateway';
 import { localGateway } from './local-gateway';
 import { loadMarketSettings, type MarketSettings } from './market-settings';
-import { PhotoFiles } from './photo-files';
+import { PHOTO_FOLDER, PhotoFiles } from './photo-files';
 import { ReadCache } from './read-cache';
 import type { Settings } from './settings';
 import type { Signal } from './signals';
@@ -39,7 +39,7 @@ export interface Platform {
   photoFiles: PhotoFiles;
   gateway: PaymentGateway;
   scope: () => Promise<Scope>;
-  /** `work` is run again after a deadlock, so it must touch nothing but `tx`. */
+  /** `work` may be undone and run again, so it must touch nothing but `tx`. */
   transact: <T>(work: (tx: Tx) => Promise<T>) => Promise<T>;
   onSignal: (listener: (signal: Signal) => void) => void;
 }
@@ -54,7 +54,7 @@ export async function openPlatform(
   log: FastifyBaseLogger,
   substitutes: Substitutes = {},
 ): Promise<Platform> {
-  const photoDir = join(settings.dataDir, 'photos');
+  const photoDir = join(settings.dataDir, PHOTO_FOLDER);
   await mkdir(photoDir, { recursive: true, mode: 0o700 });
   const tokens = createTokens(substitutes.secret ?? (await loadSecret(settings.dataDir)));
   const engine = await openDatabase(settings);

@@ -11,7 +11,7 @@ import type { Instant } from '@brickbid/domain/time';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../platform/database/engine';
-import { badCursor, toPage } from '../platform/database/queries';
+import { badCursor, toPage } from '../platform/database/paging';
 import type { Scope } from '../platform/platform';
 import { found } from '../platform/refusal';
 import { blockersOf } from './blockers';

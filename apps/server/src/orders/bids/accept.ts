@@ -6,14 +6,14 @@ import { after } from '@brickbid/domain/time';
 import { lockTrucker } from '../../accounts/truckers';
 import { readProduct } from '../../catalogue/products';
 import { shortOfStock } from '../../catalogue/stock';
-import { prepared, type Slots } from '../../platform/database/prepared';
+import { prepared, type Placeholders } from '../../platform/database/prepared';
 import { conflict, found } from '../../platform/refusal';
 import type { OrderChange } from '../lifecycle/change';
 import { applyMove, requireMove } from '../lifecycle/moves';
 import { clashWith, obstacleToAccept } from './eligibility';
 import { sameTerms } from './offers';
 
-const bidOn = prepared((db, { orderId, id }: Slots<{ orderId: string; id: string }>) =>
+const bidOn = prepared((db, { orderId, id }: Placeholders<{ orderId: string; id: string }>) =>
   db.selectFrom('bids').selectAll().where('id', '=', id).where('order_id', '=', orderId),
 );
 

@@ -1,4 +1,4 @@
-import { serves } from '@brickbid/domain/geo';
+import { knownSite, serves } from '@brickbid/domain/geo';
 import { BOOKED_STATUSES } from '@brickbid/domain/lifecycle';
 import type { Problem } from '@brickbid/domain/problem';
 import { overlaps, type Slot } from '@brickbid/domain/slots';
@@ -8,9 +8,8 @@ import type { Trucker } from '../../accounts/truckers';
 import { DELETION_PENDING } from '../../accounts/users';
 import { isHidden } from '../../accounts/visibility';
 import type { Db } from '../../platform/database/engine';
-import { prepared, type Slots } from '../../platform/database/prepared';
+import { prepared, type Placeholders } from '../../platform/database/prepared';
 import type { BidRow, OrderRow } from '../../platform/database/tables';
-import { knownSite } from '../site';
 
 export interface Booking extends Slot {
   order_id: string;
@@ -31,11 +30,12 @@ export function bookingsOf(db: Db, truckerId: string, from: Instant): Promise<Bo
   return selectBookings(db, from).where('trucker_id', '=', truckerId).execute();
 }
 
-const firstClash = prepared((db, { truckerId, slot_start, slot_end }: Slots<Slot & { truckerId: string }>) =>
-  selectBookings(db, slot_start)
-    .where('trucker_id', '=', truckerId)
-    .where('slot_start', '<', slot_end)
-    .limit(1),
+const firstClash = prepared(
+  (db, { truckerId, slot_start, slot_end }: Placeholders<Slot & { truckerId: string }>) =>
+    selectBookings(db, slot_start)
+      .where('trucker_id', '=', truckerId)
+      .where('slot_start', '<', slot_end)
+      .limit(1),
 );
 
 export function clashWith(
@@ -46,7 +46,7 @@ export function clashWith(
   return firstClash(db, { truckerId, slot_start, slot_end }).executeTakeFirst();
 }
 
-const ownBid = prepared((db, { orderId, truckerId }: Slots<{ orderId: string; truckerId: string }>) =>
+const ownBid = prepared((db, { orderId, truckerId }: Placeholders<{ orderId: string; truckerId: string }>) =>
   db.selectFrom('bids').selectAll().where('order_id', '=', orderId).where('trucker_id', '=', truckerId),
 );
 

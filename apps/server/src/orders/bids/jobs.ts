@@ -1,14 +1,15 @@
 import type { Job, JobDetail, Page, PageQuery } from '@brickbid/domain/contract';
-import { baseOf, distanceKm, drivingMinutes, routeKm } from '@brickbid/domain/geo';
+import { baseOf, distanceKm, drivingMinutes, knownSite, routeKm } from '@brickbid/domain/geo';
 import { maxFeeFor, truckloadsFor, weightKg } from '@brickbid/domain/pricing';
 import { hasFreeSlot } from '@brickbid/domain/slots';
 import { readTrucker, type Trucker } from '../../accounts/truckers';
-import { boxAround, inside, pageById, wholeList } from '../../platform/database/queries';
+import { pageById, wholeList } from '../../platform/database/paging';
+import { boxAround, inside } from '../../platform/database/queries';
 import type { BidRow, OrderRow } from '../../platform/database/tables';
 import type { Scope } from '../../platform/platform';
 import { notFound } from '../../platform/refusal';
 import { readOrder } from '../parties';
-import { knownSite, roughSite } from '../site';
+import { roughSite } from '../site';
 import { bookingsOf, obstacleToBid, obstacleToWork, readOwnBid } from './eligibility';
 
 const tenths = (km: number) => Math.round(km * 10) / 10;

@@ -3,7 +3,7 @@ import type { ListedBid, OwnBid, Page, PageQuery } from '@brickbid/domain/contra
 import { truckloadsFor } from '@brickbid/domain/pricing';
 import { selectTruckers, toPublicTrucker } from '../../accounts/truckers';
 import type { Db } from '../../platform/database/engine';
-import { badCursor, mapPage, pageById, toPage } from '../../platform/database/queries';
+import { badCursor, mapPage, pageById, toPage } from '../../platform/database/paging';
 import type { BidRow, OrderRow } from '../../platform/database/tables';
 import type { Scope } from '../../platform/platform';
 import { obstacleToAccept, selectBookings } from './eligibility';

@@ -1,13 +1,13 @@
 import type { Move } from '@brickbid/domain/lifecycle';
 import { readTrucker } from '../../accounts/truckers';
 import { isHidden } from '../../accounts/visibility';
-import { prepared, type Slots } from '../../platform/database/prepared';
+import { prepared, type Placeholders } from '../../platform/database/prepared';
 import type { BidRow } from '../../platform/database/tables';
 import { tell, type OrderChange } from '../lifecycle/change';
 
 /** Active bids lose, but for the accepted one. */
 const endingBids = prepared(
-  (db, { orderId, acceptedId }: Slots<{ orderId: string; acceptedId: string | null }>) =>
+  (db, { orderId, acceptedId }: Placeholders<{ orderId: string; acceptedId: string | null }>) =>
     db
       .updateTable('bids')
       .where('order_id', '=', orderId)

@@ -1,11 +1,10 @@
 import type { Ping, PingBatch, Tracking } from '@brickbid/domain/contract';
-import { distanceKm, drivingMinutes } from '@brickbid/domain/geo';
+import { distanceKm, drivingMinutes, knownSite } from '@brickbid/domain/geo';
 import { after, HOUR, MINUTE, msBetween, SECOND, type Instant } from '@brickbid/domain/time';
 import type { OrderRow, PingRow } from '../../platform/database/tables';
 import type { Scope } from '../../platform/platform';
 import type { OrderChange } from '../lifecycle/change';
 import { wrongStatus } from '../lifecycle/moves';
-import { knownSite } from '../site';
 
 /** A smaller difference between the clocks is more likely the time that the request took. */
 const LEAST_CLOCK_ERROR = 15 * SECOND;

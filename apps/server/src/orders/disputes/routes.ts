@@ -6,7 +6,7 @@ import {
   NewDispute,
   pageOf,
 } from '@brickbid/domain/contract';
-import { pageById } from '../../platform/database/queries';
+import { pageById } from '../../platform/database/paging';
 import { forRoles, type Routes } from '../../platform/http/api';
 import { changeOwnOrder } from '../act';
 import { changeOrder } from '../lifecycle/change-order';

@@ -1,11 +1,11 @@
 import { bidDeadline, orderableDates } from '@brickbid/domain/calendar';
+import { knownSite } from '@brickbid/domain/geo';
 import { REMINDER_BEFORE_DEADLINE } from '@brickbid/domain/lifecycle';
 import { after, type LocalDate } from '@brickbid/domain/time';
 import { truckersServing } from '../../accounts/truckers';
 import type { Notice } from '../../notifications/notify';
 import type { OrderRow } from '../../platform/database/tables';
 import type { Scope } from '../../platform/platform';
-import { knownSite } from '../site';
 import { noticeAbout, tell, type OrderChange } from './change';
 
 export function biddingWindow(

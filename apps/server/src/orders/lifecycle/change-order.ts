@@ -2,7 +2,7 @@ import { isErased, overdueMove, timerOf } from '@brickbid/domain/order-rules';
 import { SECOND } from '@brickbid/domain/time';
 import { notify } from '../../notifications/notify';
 import { inserter } from '../../platform/database/inserts';
-import { prepared, type Slots } from '../../platform/database/prepared';
+import { prepared, type Placeholders } from '../../platform/database/prepared';
 import { locked } from '../../platform/database/queries';
 import type { OrderRow } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
@@ -31,11 +31,11 @@ async function catchUp(change: OrderChange): Promise<void> {
 /** Changes to these alone are announced by other signals, or shown to nobody. */
 const QUIET_COLUMNS = new Set(['bid_count', 'remind_at', 'wake_at']);
 
-const lockedOrder = prepared((db, { id }: Slots<{ id: string }>) =>
+const lockedOrder = prepared((db, { id }: Placeholders<{ id: string }>) =>
   locked(db.selectFrom('orders').selectAll().where('id', '=', id)),
 );
 
-const updatingOrder = prepared((db, { id, ...changes }: Slots<{ id: string }>) =>
+const updatingOrder = prepared((db, { id, ...changes }: Placeholders<{ id: string }>) =>
   db.updateTable('orders').set(changes).where('id', '=', id),
 );
 

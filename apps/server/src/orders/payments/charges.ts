@@ -3,7 +3,7 @@ import { PAYMENT_TIMEOUT } from '@brickbid/domain/lifecycle';
 import { formatMoney } from '@brickbid/domain/money';
 import { dueOn } from '@brickbid/domain/order-rules';
 import { after, type Instant } from '@brickbid/domain/time';
-import { prepared, type Slots } from '../../platform/database/prepared';
+import { prepared, type Placeholders } from '../../platform/database/prepared';
 import type { PaymentRow } from '../../platform/database/tables';
 import type { ChargeOutcome, Transfer } from '../../platform/gateway';
 import type { Caller } from '../../platform/http/api';
@@ -47,7 +47,7 @@ async function startCharge(change: OrderChange, request: NewPayment, mark: Reque
   return charge;
 }
 
-const settlingOnce = prepared((db, { id, status }: Slots<Pick<PaymentRow, 'id' | 'status'>>) =>
+const settlingOnce = prepared((db, { id, status }: Placeholders<Pick<PaymentRow, 'id' | 'status'>>) =>
   db
     .updateTable('payments')
     .set({ status, settle_at: null })

@@ -2,7 +2,7 @@ import { PAYMENT_TIMEOUT } from '@brickbid/domain/lifecycle';
 import { after } from '@brickbid/domain/time';
 import type { Db } from '../../platform/database/engine';
 import { inserter } from '../../platform/database/inserts';
-import { prepared, type Slots } from '../../platform/database/prepared';
+import { prepared, type Placeholders } from '../../platform/database/prepared';
 import type { PaymentRow } from '../../platform/database/tables';
 import { earlierRecord, type RequestMark } from '../../platform/idempotency';
 import { newId } from '../../platform/ids';
@@ -13,7 +13,7 @@ export function readPayment(db: Db, id: string): Promise<PaymentRow> {
 }
 
 const paymentWithKey = prepared(
-  (db, { orderId, kind, key }: Slots<{ orderId: string; kind: PaymentRow['kind']; key: string }>) =>
+  (db, { orderId, kind, key }: Placeholders<{ orderId: string; kind: PaymentRow['kind']; key: string }>) =>
     db
       .selectFrom('payments')
       .selectAll()

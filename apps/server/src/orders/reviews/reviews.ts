@@ -4,7 +4,7 @@ import { lockTrucker } from '../../accounts/truckers';
 import { lockUser } from '../../accounts/users';
 import { NAME_COLUMNS, shownName } from '../../accounts/visibility';
 import type { Db } from '../../platform/database/engine';
-import { mapPage, pageById } from '../../platform/database/queries';
+import { mapPage, pageById } from '../../platform/database/paging';
 import type { ReviewRow } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { badField, conflict } from '../../platform/refusal';

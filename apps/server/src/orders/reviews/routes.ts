@@ -10,7 +10,7 @@ import {
 import { ROLES } from '@brickbid/domain/vocabulary';
 import { readTrucker, toPublicTrucker, type Trucker } from '../../accounts/truckers';
 import { isHidden } from '../../accounts/visibility';
-import { wholeList } from '../../platform/database/queries';
+import { wholeList } from '../../platform/database/paging';
 import { forRoles, type Caller, type Routes } from '../../platform/http/api';
 import { notFound } from '../../platform/refusal';
 import { changeOwnOrder } from '../act';

@@ -27,8 +27,8 @@ export interface Engine {
   db: Db;
   columnTypes: ColumnTypes;
   transaction: <T>(work: TransactionWork<T>) => Promise<T>;
-  /** A transaction of one statement. */
-  commit: <Row>(statement: (db: Db) => Promise<Row>) => Promise<Row>;
+  /** For a single statement, which on PostgreSQL needs no `begin`. */
+  transactionOfOne: <Row>(statement: (db: Db) => Promise<Row>) => Promise<Row>;
   /** Tells the other processes, if and when the transaction commits. */
   broadcast: (write: Write, signals: Signal[]) => void;
   /** An echo is this process's own signal, come back. */

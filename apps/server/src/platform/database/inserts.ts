@@ -1,6 +1,6 @@
 import type { InsertObject, Selectable } from 'kysely';
-import type { Tx } from '../platform';
-import { prepared, type Slots } from './prepared';
+import type { Db, Write } from './engine';
+import { prepared, type Placeholders } from './prepared';
 import { inBatches } from './queries';
 import type { Tables } from './tables';
 
@@ -10,11 +10,11 @@ const ROWS_PER_INSERT = 200;
 /** Gives a function that adds whole rows to the table, without waiting for the answer. */
 export function inserter<Table extends keyof Tables>(table: Table) {
   type Row = Selectable<Tables[Table]>;
-  const insert = (db: Tx['db'], rows: (Row | Slots<Row>)[]) =>
+  const insert = (db: Db, rows: (Row | Placeholders<Row>)[]) =>
     db.insertInto(table).values(rows as InsertObject<Tables, Table>[]);
-  const insertOne = prepared((db, row: Slots<Row>) => insert(db, [row]));
+  const insertOne = prepared((db, row: Placeholders<Row>) => insert(db, [row]));
 
-  return ({ db, write }: Tx, rows: Row[]): void => {
+  return ({ db, write }: { db: Db; write: Write }, rows: Row[]): void => {
     if (rows.length <= MOST_SENT_SINGLY) for (const row of rows) write(insertOne(db, row));
     else for (const batch of inBatches(rows, ROWS_PER_INSERT)) write(insert(db, batch));
   };

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { Signal } from '../signals';
 import type { Db, Engine, Write } from './engine';
-import { prepared, type Slots } from './prepared';
+import { prepared, type Placeholders } from './prepared';
 import { inBatches } from './queries';
 
 const CHANNEL = 'brickbid';
@@ -20,7 +20,7 @@ interface Payload {
   signals: Signal[];
 }
 
-const notifying = prepared((db, { payloads }: Slots<{ payloads: Payload[] }>) =>
+const notifying = prepared((db, { payloads }: Placeholders<{ payloads: Payload[] }>) =>
   db.selectNoFrom(sql`pg_notify(${CHANNEL}, json_array_elements(${payloads})::text)`.as('sent')),
 );
 

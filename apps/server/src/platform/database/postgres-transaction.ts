@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
-import pg from 'pg';
-import { asJsonIfObject, errorCode, type Db, type TransactionWork } from './engine';
+import type pg from 'pg';
+import { errorCode, type Db, type TransactionWork } from './engine';
+import { send } from './postgres-query';
 import type { Tables } from './tables';
 
 const DEADLOCK = '40P01';
@@ -17,13 +18,6 @@ export function kyselyOver(connect: () => Promise<Lease>, end: PostgresPool['end
   const pool = { connect: connect as unknown as () => Promise<PostgresPoolClient>, end };
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
-
-/** Naming the statement in an options object costs more, since the driver clones that slowly. */
-const send = (client: pg.PoolClient, name: string | undefined, text: string, values: unknown[]) =>
-  new Promise<pg.QueryResult>((resolve, reject) => {
-    const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
-    client.query(Object.assign(query, { name }));
-  });
 
 /** Lends connections that prepare each statement once, and send all that is asked at one time in one packet. */
 export function leasesFrom(pool: pg.Pool): () => Promise<Lease> {
@@ -44,7 +38,7 @@ export function leasesFrom(pool: pg.Pool): () => Promise<Lease> {
         if (released) return Promise.reject(new Error('The transaction has ended'));
         stream.cork();
         process.nextTick(() => stream.uncork());
-        return send(client, nameOf(text, values), text, values.map(asJsonIfObject));
+        return send(client, nameOf(text, values), text, values);
       },
       release(broken) {
         released = true;

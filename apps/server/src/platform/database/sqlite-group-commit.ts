@@ -1,3 +1,4 @@
+import Database from 'better-sqlite3';
 import type { SqliteDatabase } from 'kysely';
 import type { Db, Engine, TransactionWork, Write } from './engine';
 
@@ -8,37 +9,42 @@ interface Job {
 }
 
 /**
- * Transactions that arrive together run one after another, each in its own savepoint, and share
- * one commit and so one wait for the disk. None is answered before that commit.
+ * Transactions that arrive together run one after another, and share one commit and so one wait
+ * for the disk. None is answered before that commit.
+ *
+ * One that fails after writing undoes the whole group, whose members then run again singly. Undoing
+ * it alone, by a savepoint, would leave copies of other people's rows in free pages, beyond erasure.
  */
 export function groupCommit(db: Db, file: SqliteDatabase): Engine['transaction'] {
-  const run = (sql: string, values: readonly unknown[] = []) => void file.prepare(sql).run(values);
   const write: Write = (query) => {
     const { sql, parameters } = query.compile();
-    run(sql, parameters);
+    file.prepare(sql).run(parameters);
   };
-
-  async function runAlone(job: Job, transaction: Db): Promise<() => void> {
-    run('savepoint job');
-    const answer = await job.run(transaction, write).catch((error: unknown) => {
-      // A full disk ends the whole transaction, and with it the group.
-      if (!file.inTransaction) throw error;
-      run('rollback to job');
-      return () => job.reject(error);
-    });
-    run('release job');
-    return answer;
-  }
+  const rowsChanged = () => (file.prepare('select total_changes() as n').all([]) as [{ n: number }])[0].n;
 
   async function commit(group: Job[]): Promise<void> {
     const answers: (() => void)[] = [];
+    let spoiler: unknown;
     try {
       await db.transaction().execute(async (transaction) => {
-        for (const job of group) answers.push(await runAlone(job, transaction));
+        for (const job of group) {
+          const before = rowsChanged();
+          try {
+            answers.push(await job.run(transaction, write));
+          } catch (error) {
+            if (error instanceof Database.SqliteError || rowsChanged() !== before) {
+              spoiler = error;
+              throw error;
+            }
+            answers.push(() => job.reject(error));
+          }
+        }
       });
       for (const answer of answers) answer();
     } catch (error) {
-      for (const job of group) job.reject(error);
+      if (spoiler && group.length > 1) for (const job of group) await commit([job]);
+      // A full disk ends the transaction by itself, and the rollback's complaint would hide the cause.
+      else for (const job of group) job.reject(spoiler ?? error);
     }
   }
 

@@ -1,4 +1,4 @@
-import { open, stat, type FileHandle } from 'node:fs/promises';
+import { open, realpath, type FileHandle } from 'node:fs/promises';
 import Database from 'better-sqlite3';
 import type { Db } from './engine';
 import { pagesInLog, unusedPart } from './sqlite-file-format';
@@ -20,11 +20,11 @@ function emptyTheLog(file: Database.Database): void {
 }
 
 /** While a reader that began on an empty log stays, writes gather in the log and the main file stands still. */
-async function holdStill(file: Database.Database, reader: Database.Database): Promise<void> {
+async function holdStill(file: Database.Database, reader: Database.Database, log: FileHandle): Promise<void> {
   if (reader.inTransaction) reader.exec('rollback');
   emptyTheLog(file);
   reader.exec('begin; select count(*) from sqlite_schema');
-  if ((await stat(`${file.name}-wal`)).size > 0) throw inUseElsewhere();
+  if ((await log.stat()).size > 0) throw inUseElsewhere();
 }
 
 async function zeroUnusedParts(disk: FileHandle, pageSize: number, firstPage: number, count: number) {
@@ -54,10 +54,10 @@ export function scrubber(db: Db, file: Database.Database) {
 
   async function scrub(): Promise<void> {
     const main = (disk ??= await open(file.name, 'r+'));
-    const log = await open(`${file.name}-wal`);
+    const log = await open(`${await realpath(file.name)}-wal`);
     const reader = new Database(file.name, { readonly: true });
     try {
-      await alone(() => holdStill(file, reader));
+      await alone(() => holdStill(file, reader, log));
       const pageCount = reader.pragma('page_count', { simple: true }) as number;
       for (let page = 1; page <= pageCount; page += PAGES_PER_READ) {
         await zeroUnusedParts(main, pageSize, page, PAGES_PER_READ);
@@ -66,7 +66,7 @@ export function scrubber(db: Db, file: Database.Database) {
       // Pages written meanwhile, and those in SQLite's cache, may have been read before their turn.
       await alone(async () => {
         const written = await pagesInLog(log, pageSize);
-        await holdStill(file, reader);
+        await holdStill(file, reader, log);
         for (const page of written) await zeroUnusedParts(main, pageSize, page, 1);
         file.pragma('shrink_memory');
       });

@@ -14,35 +14,26 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { asJsonIfObject, errorCode, type Engine } from './engine';
+import { rowReader, type Column } from './row-reader';
 import { MOST_PAGES } from './sqlite-file-format';
 import { groupCommit } from './sqlite-group-commit';
 import { scrubber } from './sqlite-scrub';
 import type { Tables } from './tables';
 
-const DECODERS: Record<string, ((stored: unknown) => unknown) | undefined> = {
-  boolean: (stored) => stored === 1,
-  json_text: (stored): unknown => JSON.parse(stored as string),
+const DECODERS: Record<string, Column['decode']> = {
+  boolean: (stored: number) => stored === 1,
+  json_text: (stored: string): unknown => JSON.parse(stored),
 };
 
 const encode = (values: readonly unknown[]) =>
   values.map((value) => (typeof value === 'boolean' ? Number(value) : asJsonIfObject(value)));
 
 /** A statement that turns booleans and JSON, which SQLite lacks, back by each column's declared type. */
-function typedStatement(statement: Database.Statement): SqliteStatement {
+function typedStatement(statement: Database.Statement<unknown[], unknown[]>): SqliteStatement {
   const columns = statement.reader ? statement.raw().columns() : [];
-  const names = columns.map((column) => column.name);
-  const decoders = columns.map((column) => DECODERS[column.type?.toLowerCase() ?? '']);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-
-  const toRow = (values: unknown) => {
-    const row: Record<string, unknown> = { ...blank };
-    names.forEach((name, index) => {
-      const stored = (values as unknown[])[index];
-      const decode = decoders[index];
-      row[name] = decode && stored !== null ? decode(stored) : stored;
-    });
-    return row;
-  };
+  const toRow = rowReader(
+    columns.map(({ name, type }) => ({ name, decode: DECODERS[type?.toLowerCase() ?? ''] })),
+  );
 
   return {
     reader: statement.reader,
@@ -106,7 +97,7 @@ export function openSqlite(path: string): Engine {
     `max_page_count = ${MOST_PAGES}`,
     // 64 MB holds the upper pages of every index in a market of a million orders.
     'cache_size = -65536',
-    // Each savepoint's journal would otherwise be a file.
+    // Or sorts and statement journals would put people's rows in temporary files.
     'temp_store = MEMORY',
   ]) {
     file.pragma(pragma);
@@ -131,7 +122,7 @@ export function openSqlite(path: string): Engine {
     db,
     columnTypes: { id: 'text', instant: 'text', date: 'text', json: 'json_text' },
     transaction,
-    commit: transaction,
+    transactionOfOne: transaction,
     // One process hears every signal.
     broadcast: () => undefined,
     listen: () => Promise.resolve(),
