@@ -22,10 +22,6 @@ class Placeholder {
   constructor(readonly name: string) {}
 }
 
-/** As elsewhere in Kysely, a column given as undefined is left alone. */
-const namesIn = <Values extends object>(values: Values) =>
-  Object.keys(values).filter((name) => values[name as keyof Values] !== undefined);
-
 /**
  * A query whose SQL is built once for each set of names that it is given, since building costs as
  * much as running. For the queries that every order makes; write the rest in place.
@@ -47,7 +43,9 @@ export function prepared<Values extends object, Row>(
   }
 
   return (db, values) => {
-    const template = templateFor(db, namesIn(values));
+    // As elsewhere in Kysely, a column given as undefined is left alone.
+    const names = Object.keys(values).filter((name) => values[name as keyof Values] !== undefined);
+    const template = templateFor(db, names);
     const parameters = template.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
