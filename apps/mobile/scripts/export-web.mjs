@@ -12,7 +12,7 @@ const folder = parseArgs({
   strict: false,
 }).values['output-dir'];
 
-/** Expo loads the code that routes share before anything else. `start.web.tsx` loads it afterwards. */
+/** Expo loads the code that routes share before anything else. `web-export.ts` loads it afterwards. */
 async function postponeSharedCode() {
   const file = join(folder, 'index.html');
   const page = await readFile(file, 'utf8');

@@ -4,27 +4,11 @@ import { ExpoRoot } from 'expo-router';
 import { ctx as routes } from 'expo-router/_ctx';
 import { HOME, standingOf } from '@/components/navigation/access';
 import { restoreSession } from '@/services/tokens';
-import { currentSession, onAccountChange } from '@/stores/session';
+import { currentSession } from '@/stores/session';
+import '@/web-export';
 // Imported here, the sign-in form is part of the first download and needs no other.
 import '../app/(guest)/welcome';
 import '../app/_layout';
-
-declare global {
-  /** How Metro fetches a lazy chunk. */
-  var __loadBundleAsync: (path: string) => Promise<void>;
-}
-
-// Only an export has this: the code that the other routes share, which each of them needs first.
-const sharedCode = document.querySelector<HTMLDataElement>('#shared-code')?.value;
-
-if (sharedCode) {
-  const load = globalThis.__loadBundleAsync;
-  globalThis.__loadBundleAsync = (path) => load(sharedCode).then(() => load(path));
-  onAccountChange((session) => {
-    // Browsers offer service workers only over HTTPS and on localhost.
-    if (session && isSecureContext) navigator.serviceWorker.register('/service-worker.js').catch(() => {});
-  });
-}
 
 /** Spares the first screen a redirect, and the pause that React makes after code that arrives late. */
 async function prepareFirstScreen(): Promise<void> {
