@@ -29,8 +29,9 @@ export const CatalogueList = memo(function CatalogueList({ filters, onClearFilte
   const [sort, setSort] = useState<Sort>('price');
   const [enlarged, setEnlarged] = useState<Product>();
   const { toggle, explanation } = useTicking();
-  const matches = useMatches(catalogue.data, filters, useDeferredValue(sort)) ?? [];
-  const list = useResultList(filters);
+  const order = useDeferredValue(sort);
+  const matches = useMatches(catalogue.data, filters, order) ?? [];
+  const list = useResultList(JSON.stringify([filters, order]), matches);
 
   const { refetch } = catalogue;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -79,7 +80,6 @@ export const CatalogueList = memo(function CatalogueList({ filters, onClearFilte
     <>
       <CardList
         {...list}
-        data={matches}
         renderItem={renderRow}
         header={header}
         ListFooterComponent={

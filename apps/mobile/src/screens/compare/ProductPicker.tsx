@@ -32,12 +32,12 @@ export function ProductPicker({ title, excludedIds, onPick, onClose }: ProductPi
   const market = useMarket();
   const catalogue = useCatalogue();
   const [search, setSearch] = useState('');
-  const list = useResultList(search);
   const { data: products, complete } = catalogue;
   const matches = useMemo(
     () => searchProducts(products ?? [], search).filter(({ id }) => !excludedIds.includes(id)),
     [products, search, excludedIds],
   );
+  const list = useResultList(search, matches);
 
   function pick(product: Product) {
     onPick(product);
@@ -53,7 +53,6 @@ export function ProductPicker({ title, excludedIds, onPick, onClose }: ProductPi
         {...scrollBehaviour}
         {...list}
         style={{ height: LIST_HEIGHT }}
-        data={matches}
         renderItem={({ item }) => (
           <ListRow
             title={item.name}
