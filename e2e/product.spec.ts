@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { stockBricks } from './support/bricks';
+import { button } from './support/controls';
 import { expect, expectSoundScreen, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 test('acceptance check 3: a quantity under the minimum blocks Checkout', async ({ market, openAs }) => {
