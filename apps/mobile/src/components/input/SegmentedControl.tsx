@@ -1,3 +1,5 @@
+import { growsLess } from '@/styles/fonts';
+
 import { Tappable } from '../button/Tappable';
 import { Small } from '../text/Text';
 import { OptionGroup, type ChoiceProps } from './OptionGroup';
@@ -18,7 +20,7 @@ export function SegmentedControl<Value>(choice: ChoiceProps<Value>) {
           borderColor={chosen ? '$outline' : 'transparent'}
           backgroundColor={chosen ? '$card' : 'transparent'}
         >
-          <Small bold={chosen} color={chosen ? '$ink' : '$muted'} textAlign="center">
+          <Small {...growsLess('small')} bold={chosen} color={chosen ? '$ink' : '$muted'} textAlign="center">
             {option.label}
           </Small>
         </Tappable>

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/button/IconButton';
 import { Tappable } from '@/components/button/Tappable';
 import { ProductPicture } from '@/components/product/ProductPicture';
 import { Caption } from '@/components/text/Text';
+import { growsLess } from '@/styles/fonts';
 import { LabelSlot, Line, Slot } from './Grid';
 
 /** The columns' headings, which stay in view while the table scrolls. */
@@ -22,6 +23,7 @@ export function ColumnNames({ products }: { products: Product[] }) {
             borderRadius="$small"
           >
             <Caption
+              {...growsLess('caption')}
               bold
               color="$brandText"
               textAlign="center"
