@@ -6,7 +6,7 @@ import { useTownsWithin } from '@/services/places';
 
 import { boundsCovering } from '../extent';
 import { TOWNS_CREDIT } from '../town-labels';
-import type { MapMarker } from '../types';
+import type { Extent, MapMarker } from '../types';
 import { useLazyModule } from '../useLazyModule';
 import { groundLayers, OVERDRAW, tileLayer, townLayers } from './layers';
 import { useLayers } from './useLayers';
@@ -15,6 +15,13 @@ import { useLayers } from './useLayers';
 const MAX_COAST_ZOOM = 9.5;
 
 const loadLand = () => import('./land');
+
+const extentOfView = (view: L.LatLngBounds): Extent => ({
+  south: view.getSouth(),
+  west: view.getWest(),
+  north: view.getNorth(),
+  east: view.getEast(),
+});
 
 export function TileBackground({ map, tiles }: { map: L.Map; tiles: NonNullable<Market['map_tiles']> }) {
   const draw = useCallback(() => [tileLayer(tiles)], [tiles]);
@@ -32,17 +39,15 @@ interface PlainBackgroundProps {
 export function PlainBackground({ map, view, markers }: PlainBackgroundProps) {
   const hasCoast = map.getZoom() <= MAX_COAST_ZOOM;
   const land = useLazyModule(hasCoast ? loadLand : null).loaded;
-  const towns = useTownsWithin(
-    boundsCovering({
-      south: view.getSouth(),
-      west: view.getWest(),
-      north: view.getNorth(),
-      east: view.getEast(),
-    }),
-  );
+  const towns = useTownsWithin(boundsCovering(extentOfView(view)));
 
   const drawGround = useCallback(
-    () => groundLayers(map, towns, hasCoast ? land?.landIn(view.pad(OVERDRAW)) : undefined),
+    () =>
+      groundLayers(
+        map,
+        towns,
+        hasCoast ? land?.landIn(extentOfView(view.pad(OVERDRAW)), map.getZoom()) : undefined,
+      ),
     [map, towns, hasCoast, land, view],
   );
   const drawTowns = useCallback(() => townLayers(map, towns, markers), [map, towns, markers]);

@@ -30,11 +30,18 @@ export function groundLayers(map: L.Map, towns: Place[], countries?: L.LatLngTup
   const fill = (fillColor: string) => ({ ...STILL, renderer, fillColor, fillOpacity: 1, stroke: false });
   const view = map.getBounds();
   const pixelsPerKm = (map.getSize().y * 1000) / map.distance(view.getSouthWest(), view.getNorthWest());
-  const coast = { ...fill(colors.mapLand), stroke: true, color: colors.mapBorder, weight: 1 };
+  // By the default rule, a country inside another would be a hole.
+  const coast: L.PathOptions = {
+    ...fill(colors.mapLand),
+    fillRule: 'nonzero',
+    stroke: true,
+    color: colors.mapBorder,
+    weight: 1,
+  };
   return [
     renderer,
     L.rectangle(view.pad(OVERDRAW), fill(countries ? colors.mapWater : colors.mapLand)),
-    ...(countries ?? []).map((outline) => L.polygon(outline, coast)),
+    L.polygon(countries ?? [], coast),
     ...builtUpAreas(towns, pixelsPerKm).map((area) =>
       L.circle(inView(map, area), { ...fill(colors.mapTown), radius: area.radiusKm * 1000 }),
     ),
