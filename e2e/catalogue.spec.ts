@@ -83,6 +83,23 @@ test('rows are searched, filtered and sorted, and their ticks last', async ({ ma
   await expectSoundScreen(page, 'catalogue');
 });
 
+test('the focus stays with its product when a fresh catalogue moves the row', async ({ market, openAs }) => {
+  await market.product({ name: 'Dear', unit_price_minor: 200 });
+  const page = await openAs(await market.client(), '/catalogue');
+  await expectRows(page, 'Dear');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await market.product({ name: 'Cheap', unit_price_minor: 50 });
+
+  let letThrough = () => {};
+  const slowLink = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.route('**/api/v1/catalogue', (route) => slowLink.then(() => route.continue()));
+  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await tick(page, 'Dear').focus();
+  letThrough();
+  await expectRows(page, 'Cheap', 'Dear');
+  await expect(tick(page, 'Dear')).toBeFocused();
+});
+
 test('5,000 products show early, download once, and all open offline', async ({ market, openAs }) => {
   const description = 'A long sample description. '.repeat(37);
   for (let batch = 0; batch < 5000; batch += 50) {
