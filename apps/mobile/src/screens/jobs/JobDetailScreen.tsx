@@ -1,9 +1,10 @@
-import { baseOf } from '@brickbid/domain/geo';
+import type { JobDetail } from '@brickbid/domain/contract';
+import { baseOf, type Point } from '@brickbid/domain/geo';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/button/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { QueryView } from '@/components/feedback/QueryView';
+import { LoadedScreen } from '@/components/layout/LoadedScreen';
 import { Screen } from '@/components/layout/Screen';
 import { useJob } from '@/services/jobs';
 import { useMe } from '@/services/me';
@@ -15,8 +16,6 @@ export function JobDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { trucker } = useMe();
   const query = useJob(id);
-  const [editing, setEditing] = useState(false);
-  const job = query.data;
 
   if (query.error?.refused) {
     return (
@@ -31,15 +30,15 @@ export function JobDetailScreen() {
       </Screen>
     );
   }
-  if (!job || !trucker) {
-    return (
-      <Screen {...JOB_HEADER}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
+  return (
+    <LoadedScreen {...JOB_HEADER} query={query}>
+      {(job) => trucker && <OpenJob job={job} base={baseOf(trucker)} />}
+    </LoadedScreen>
+  );
+}
 
-  const base = baseOf(trucker);
+function OpenJob({ job, base }: { job: JobDetail; base: Point }) {
+  const [editing, setEditing] = useState(false);
   const bid = job.my_bid;
   const settled = bid && (job.obstacle !== null || (bid.status === 'active' && !editing));
   return settled ? (

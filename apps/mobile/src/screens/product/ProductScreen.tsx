@@ -4,7 +4,7 @@ import { useMedia } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '@/components/button/Button';
-import { QueryView } from '@/components/feedback/QueryView';
+import { LoadedScreen } from '@/components/layout/LoadedScreen';
 import { Screen } from '@/components/layout/Screen';
 import { useProduct } from '@/services/products';
 import { CheckoutBar } from './CheckoutBar';
@@ -17,17 +17,14 @@ import { WallResult } from './WallResult';
 
 export function ProductScreen() {
   const query = useProduct(useLocalSearchParams<{ id: string }>().id);
-  if (query.data) {
-    return (
-      <QuantityProvider key={query.id} product={query.data}>
-        <ProductDetail product={query.data} />
-      </QuantityProvider>
-    );
-  }
   return (
-    <Screen title="Product" back="/catalogue">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <LoadedScreen title="Product" back="/catalogue" query={query}>
+      {(product) => (
+        <QuantityProvider key={query.id} product={product}>
+          <ProductDetail product={product} />
+        </QuantityProvider>
+      )}
+    </LoadedScreen>
   );
 }
 
